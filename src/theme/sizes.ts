@@ -1,0 +1,5 @@
+/** From this width the tabs become a rail and screens gain a second pane. */
+export const WIDE_FROM = 700;
+
+/** The longest line of text that is comfortable to read. */
+export const PAGE_WIDTH = 680;
