@@ -1,0 +1,76 @@
+import { HOUR, phoneInstant, phoneTime } from '@/helpers/time/wallTime';
+import type { Draft, Selection, Writing } from '@/types/entry';
+
+import { writingOf } from './entries';
+
+/** Older drafts wait in the Journal, so tonight's words are not filed under last week. */
+const RESUME_WITHIN = 6 * HOUR;
+
+export const caretAt = (offset: number): Selection => ({
+  start: offset,
+  end: offset,
+});
+
+/** A draft of this writing, with the caret at its end. */
+export const draftOf = (writing: Writing, isEdit: boolean): Draft => ({
+  ...writingOf(writing),
+  isEdit,
+  place: {
+    focus: 'body',
+    title: caretAt(writing.title.length),
+    body: caretAt(writing.body.length),
+    scroll: 0,
+  },
+});
+
+export const blankDraft = (id: string, now: number): Draft => {
+  const createdAt = new Date(now).toISOString();
+  return draftOf(
+    {
+      id,
+      createdAt,
+      updatedAt: createdAt,
+      entryAt: phoneTime(now),
+      title: '',
+      body: '',
+      promptId: null,
+      emotions: [],
+    },
+    false,
+  );
+};
+
+export const isBlank = ({ title, body, emotions }: Writing): boolean =>
+  !title.trim() && !body.trim() && !emotions.length;
+
+/** Whether the two would read the same. */
+export const readsTheSame = (a: Writing, b: Writing): boolean =>
+  a.title === b.title &&
+  a.body === b.body &&
+  a.entryAt === b.entryAt &&
+  JSON.stringify(a.emotions) === JSON.stringify(b.emotions);
+
+export const lastTouchedFirst = (drafts: readonly Draft[]): Draft[] =>
+  [...drafts].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+
+/** The unfinished new entry that Write picks up again. */
+export const draftToResume = (
+  drafts: readonly Draft[],
+  now: number,
+): Draft | undefined =>
+  lastTouchedFirst(drafts).find(
+    ({ isEdit, updatedAt }) =>
+      !isEdit && Math.abs(now - Date.parse(updatedAt)) <= RESUME_WITHIN,
+  );
+
+/** A new entry takes the phone's offset on the chosen date; an edit keeps its own. */
+export const movedEntryAt = (
+  draft: Draft,
+  day: string,
+  clock: string,
+): string => {
+  const offsetFrom = draft.isEdit
+    ? draft.entryAt
+    : phoneTime(phoneInstant(day, clock));
+  return `${day}T${clock}:00${offsetFrom.slice(-6)}`;
+};

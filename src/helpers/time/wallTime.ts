@@ -1,0 +1,58 @@
+/**
+ * A wall time is an ISO string read as a clock shows it: `2027-01-18T21:10`,
+ * with or without seconds and an offset. A day is its first ten characters.
+ */
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const FIRST_YEAR = 1900;
+export const LAST_YEAR = 2100;
+export const FIRST_DAY = `${FIRST_YEAR}-01-01`;
+export const LAST_DAY = `${LAST_YEAR}-12-31`;
+
+export const twoDigits = (value: number): string =>
+  String(value).padStart(2, '0');
+
+export const dayOf = (wallTime: string): string => wallTime.slice(0, 10);
+
+/** `HH:mm` */
+export const clockOf = (wallTime: string): string => wallTime.slice(11, 16);
+
+export const addDays = (day: string, days: number): string =>
+  dayOf(new Date(Date.parse(day) + days * DAY).toISOString());
+
+/** A real calendar day in the years that the sky tables cover. */
+export const isSupportedDay = (day: string): boolean =>
+  day >= FIRST_DAY &&
+  day <= LAST_DAY &&
+  !Number.isNaN(Date.parse(day)) &&
+  addDays(day, 0) === day;
+
+const offsetSuffix = (minutesEast: number): string => {
+  const minutes = Math.abs(minutesEast);
+  return `${minutesEast < 0 ? '-' : '+'}${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+};
+
+/** An instant as a clock that far east of UTC shows it, with the offset. */
+export const wallTimeAt = (instant: number, minutesEast: number): string => {
+  // Some zones kept local mean time past 1900, and ISO offsets have no seconds.
+  const offset = Math.round(minutesEast);
+  return (
+    new Date(instant + offset * MINUTE).toISOString().slice(0, 19) +
+    offsetSuffix(offset)
+  );
+};
+
+export const phoneTime = (instant: number): string =>
+  wallTimeAt(instant, -new Date(instant).getTimezoneOffset());
+
+export const phoneDay = (instant: number): string => dayOf(phoneTime(instant));
+
+/** The instant at which the phone's clock shows this day and `HH:mm`. */
+export const phoneInstant = (day: string, clock = '00:00'): number => {
+  const [year, month, date] = day.split('-').map(Number);
+  const [hours, minutes] = clock.split(':').map(Number);
+  return new Date(year, month - 1, date, hours, minutes).getTime();
+};

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+import { PHASE_NAMES, ZODIAC_SIGNS } from './sky';
+
+export const EMOTIONS = [
+  'joy',
+  'calm',
+  'gratitude',
+  'hope',
+  'sadness',
+  'anxiety',
+  'anger',
+  'tiredness',
+  'love',
+  'curiosity',
+] as const;
+export type Emotion = (typeof EMOTIONS)[number];
+
+export const entryEmotionSchema = z.object({
+  emotion: z.enum(EMOTIONS),
+  intensity: z.int().min(1).max(5),
+  primary: z.boolean(),
+});
+export type EntryEmotion = z.infer<typeof entryEmotionSchema>;
+
+const timestamp = z.iso.datetime({ offset: true });
+
+/** What an entry and its draft share. */
+export const writingSchema = z.object({
+  id: z.string(),
+  createdAt: timestamp,
+  /** The writer's clock time and UTC offset: `2027-01-18T21:10:00+01:00`. */
+  entryAt: timestamp,
+  updatedAt: timestamp,
+  title: z.string(),
+  body: z.string(),
+  promptId: z.string().nullable(),
+  emotions: z.array(entryEmotionSchema),
+});
+export type Writing = z.infer<typeof writingSchema>;
+
+export const entrySchema = writingSchema.extend({
+  phaseAngle: z.number().min(0).max(360),
+  phaseName: z.enum(PHASE_NAMES),
+  illumination: z.number().min(0).max(1),
+  moonSign: z.enum(ZODIAC_SIGNS),
+});
+export type Entry = z.infer<typeof entrySchema>;
+
+const selectionSchema = z.object({ start: z.number(), end: z.number() });
+/** Offsets in UTF-16 units, as text inputs report them. A caret has both equal. */
+export type Selection = z.infer<typeof selectionSchema>;
+
+const placeSchema = z.object({
+  focus: z.enum(['title', 'body']),
+  title: selectionSchema,
+  body: selectionSchema,
+  /** Pixels of the body above the top of its field. */
+  scroll: z.number(),
+});
+/** Where the writer is on the page. */
+export type Place = z.infer<typeof placeSchema>;
+
+export const draftSchema = writingSchema.extend({
+  /** True beside a saved entry, false for a new one. */
+  isEdit: z.boolean(),
+  place: placeSchema,
+});
+export type Draft = z.infer<typeof draftSchema>;
