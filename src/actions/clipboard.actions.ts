@@ -1,0 +1,8 @@
+import { setStringAsync } from 'expo-clipboard';
+
+import { showToast } from './toast.actions';
+
+export const copyText = async (text: string): Promise<void> => {
+  const copied = await setStringAsync(text).catch(() => false);
+  showToast(copied ? 'Copied' : 'That could not be copied. Try again.');
+};

@@ -1,0 +1,1 @@
+export const loadLock = (): Promise<void> => Promise.resolve();

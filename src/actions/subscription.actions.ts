@@ -1,0 +1,1 @@
+export const loadEntitlement = (): Promise<void> => Promise.resolve();

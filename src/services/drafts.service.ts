@@ -1,0 +1,42 @@
+import type { Draft } from '@/types/entry';
+import { draftSchema } from '@/types/entry';
+import type { UnreadablePart } from '@/types/storage';
+
+import {
+  inTurn,
+  listKeys,
+  readValue,
+  removeKeys,
+  writeValue,
+} from './storage.service';
+
+const PREFIX = 'earthshine:draft:';
+
+// Apart from the journal's queue, so that a draft never waits for the journal to load.
+const QUEUE = 'drafts';
+
+export interface StoredDrafts {
+  drafts: Draft[];
+  unreadable: UnreadablePart[];
+}
+
+export const readDrafts = (): Promise<StoredDrafts> =>
+  inTurn(QUEUE, async () => {
+    const found: StoredDrafts = { drafts: [], unreadable: [] };
+    const collect = async (key: string): Promise<void> => {
+      const stored = await readValue(key, draftSchema).catch(() => null);
+      if (stored?.state === 'sound') found.drafts.push(stored.value);
+      else if (stored?.state !== 'missing')
+        found.unreadable.push({ key, text: stored?.text ?? null });
+    };
+    await Promise.all((await listKeys(PREFIX)).map(collect));
+    return found;
+  });
+
+export const draftKey = (id: string): string => PREFIX + id;
+
+export const writeDraft = (draft: Draft): Promise<void> =>
+  inTurn(QUEUE, () => writeValue(draftKey(draft.id), draft));
+
+export const removeDraft = (id: string): Promise<void> =>
+  inTurn(QUEUE, () => removeKeys([draftKey(id)]));

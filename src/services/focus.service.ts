@@ -1,0 +1,13 @@
+import type { View } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+
+export const focusPanel = (panel: View | null): void => {
+  Keyboard.dismiss();
+  if (panel) AccessibilityInfo.sendAccessibilityEvent(panel, 'focus');
+};
+
+/** Returns a function that puts focus back. A phone does not tell apps where its screen reader is. */
+export const rememberFocus = (): (() => void) => () => undefined;
+
+/** Props that let the space bar press a control whose role is not `button`. Phones need none. */
+export const spaceKeyProps = (_onPress: () => void): object => ({});

@@ -1,0 +1,22 @@
+import type { Preferences } from '@/types/preferences';
+import { DEFAULT_PREFERENCES, preferencesSchema } from '@/types/preferences';
+
+import { inTurn, readValue, writeValue } from './storage.service';
+
+const KEY = 'earthshine:preferences';
+
+/** Damaged preferences give way to the defaults, so they never shut a person out of the journal. */
+export const readPreferences = async (): Promise<Preferences> => {
+  const stored = await readValue(KEY, preferencesSchema);
+  return stored.state === 'sound' ? stored.value : DEFAULT_PREFERENCES;
+};
+
+export const changePreferences = (
+  change: (current: Preferences) => Partial<Preferences>,
+): Promise<Preferences> =>
+  inTurn(KEY, async () => {
+    const current = await readPreferences();
+    const next = { ...current, ...change(current) };
+    await writeValue(KEY, next);
+    return next;
+  });

@@ -1,0 +1,76 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { ZodType } from 'zod';
+
+/** Every value is stored as `{ version, value }`. */
+const FORMAT_VERSION = 1;
+
+export type Stored<T> =
+  | { state: 'sound'; value: T }
+  | { state: 'missing' }
+  | { state: 'damaged'; text: string };
+
+export const encodeValue = (value: unknown): string =>
+  JSON.stringify({ version: FORMAT_VERSION, value });
+
+export const decodeValue = <T>(
+  text: string | null,
+  schema: ZodType<T>,
+): Stored<T> => {
+  if (text === null) return { state: 'missing' };
+  try {
+    const { version, value } = JSON.parse(text) as {
+      version: unknown;
+      value: unknown;
+    };
+    return version === FORMAT_VERSION
+      ? { state: 'sound', value: schema.parse(value) }
+      : { state: 'damaged', text };
+  } catch {
+    return { state: 'damaged', text };
+  }
+};
+
+/** Rejects when the read itself fails, which is never the same as `missing`. */
+export const readValue = async <T>(
+  key: string,
+  schema: ZodType<T>,
+): Promise<Stored<T>> => decodeValue(await AsyncStorage.getItem(key), schema);
+
+export const writeValue = (key: string, value: unknown): Promise<void> =>
+  AsyncStorage.setItem(key, encodeValue(value));
+
+export const listKeys = async (prefix: string): Promise<string[]> =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+
+export const removeKeys = async (keys: readonly string[]): Promise<void> => {
+  // Android rejects an empty list.
+  if (keys.length) await AsyncStorage.multiRemove(keys);
+};
+
+const queues = new Map<string, Promise<unknown>>();
+
+/** Runs a task once every earlier task of the same queue has ended. */
+export const inTurn = <T>(
+  queue: string,
+  task: () => Promise<T>,
+): Promise<T> => {
+  const result = (queues.get(queue) ?? Promise.resolve()).then(task);
+  queues.set(
+    queue,
+    result.then(
+      () => undefined,
+      () => undefined,
+    ),
+  );
+  return result;
+};
+
+/** Removes every key but those named, after all writes under way. */
+export const eraseStorage = async (
+  except: readonly string[] = [],
+): Promise<void> => {
+  await Promise.all(queues.values());
+  await removeKeys(
+    (await listKeys('earthshine:')).filter((key) => !except.includes(key)),
+  );
+};
