@@ -1,0 +1,2 @@
+export { Patterns as default } from '@/templates/patterns/Patterns';
+export { ScreenTrouble as ErrorBoundary } from '@/templates/Trouble';

@@ -1,0 +1,2 @@
+export { EntrySheet as default } from '@/templates/journal/EntrySheet';
+export { ScreenTrouble as ErrorBoundary } from '@/templates/Trouble';

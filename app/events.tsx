@@ -1,0 +1,2 @@
+export { Events as default } from '@/templates/events/Events';
+export { ScreenTrouble as ErrorBoundary } from '@/templates/Trouble';

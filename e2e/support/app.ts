@@ -1,0 +1,84 @@
+import { readFileSync } from 'node:fs';
+
+import { expect, test as base } from '@playwright/test';
+
+import { storedJournal, TONIGHT } from '../../test/support/fixtures';
+
+/** Every test fails on a console error or on a request that leaves localhost. */
+export const test = base.extend({
+  page: async ({ page }, run) => {
+    const faults = [];
+    page.on('pageerror', (error) => faults.push(String(error)));
+    page.on(
+      'console',
+      (message) => message.type() === 'error' && faults.push(message.text()),
+    );
+    page.on('request', (request) => {
+      if (!/^(data:|(blob:)?http:\/\/localhost:)/.test(request.url()))
+        faults.push(`Request to ${request.url()}`);
+    });
+    await run(page);
+    expect(faults).toEqual([]);
+  },
+});
+
+export { expect };
+
+export const PHONE = { width: 390, height: 844 };
+export const TABLET = { width: 1024, height: 768 };
+
+/** Opens the app for a subscriber, with the clock running from `now`; takes `storedJournal`'s options too. */
+export const openApp = async (
+  page,
+  { url = '/', now = TONIGHT, ...stored } = {},
+) => {
+  await page.clock.install({ time: new Date(now) });
+  await page.addInitScript((values) => {
+    if (sessionStorage.getItem('filled')) return;
+    sessionStorage.setItem('filled', 'yes');
+    Object.entries(values).forEach(([key, text]) =>
+      localStorage.setItem(key, text),
+    );
+  }, storedJournal(stored));
+  await page.goto(url);
+};
+
+export const button = (scope, name) =>
+  scope.getByRole('button', { name, exact: true });
+export const tab = (scope, name) =>
+  scope.getByRole('tab', { name, exact: true });
+
+/** The decoded values whose keys start with the prefix. */
+export const readStored = (page, prefix) =>
+  page.evaluate(
+    (start) =>
+      Object.keys(localStorage)
+        .filter((key) => key.startsWith(start))
+        .map((key) => JSON.parse(localStorage[key]).value),
+    prefix,
+  );
+
+/** 'hidden' or 'visible', as when the person switches tabs. */
+export const setVisibility = (page, state) =>
+  page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', {
+      value,
+      configurable: true,
+    });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, state);
+
+const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
+
+/** Checks what is on screen against WCAG 2.1 AA. */
+export const expectAccessible = async (page) => {
+  await page.evaluate(AXE);
+  const { violations } = await page.evaluate(() =>
+    window.axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'] }),
+  );
+  expect(
+    violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html}`),
+    ),
+  ).toEqual([]);
+};

@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useDialogFocus } from '@/hooks/useDialogFocus';
+
+import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
+import type { ButtonProps } from './Button';
+import { Button } from './Button';
+import { Column } from './Column';
+import { Overlay } from './Overlay';
+import { SafeFrame } from './SafeFrame';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  /** In reading order, the way out first. */
+  actions: ButtonProps[];
+  /** Back, Escape or a tap beside the dialog. */
+  onClose: () => void;
+  /** Where focus goes afterwards, when not to the control that opened the dialog. */
+  returnFocus?: () => void;
+  children?: ReactNode;
+}
+
+const DialogPanel = ({
+  title,
+  message,
+  actions,
+  onClose,
+  returnFocus,
+  children,
+}: DialogProps): ReactElement => {
+  const panel = useDialogFocus(returnFocus);
+  return (
+    <View className="flex-1 bg-black/70">
+      <SafeFrame>
+        <View className="flex-1 items-center justify-center p-4">
+          <Backdrop onPress={onClose} />
+          <View
+            ref={panel}
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            tabIndex={-1}
+            onAccessibilityEscape={onClose}
+            className="w-full max-w-dialog shrink rounded-2xl border border-line bg-panel web:outline-none"
+          >
+            <Column className="gap-3 p-5">
+              <AppText role="heading" aria-level={2} variant="title">
+                {title}
+              </AppText>
+              {message ? <AppText tone="soft">{message}</AppText> : null}
+              {children}
+              <View className="mt-2 flex-row flex-wrap gap-2">
+                {actions.map((action) => (
+                  <Button key={action.label} className="grow" {...action} />
+                ))}
+              </View>
+            </Column>
+          </View>
+        </View>
+      </SafeFrame>
+    </View>
+  );
+};
+
+/** A question over the current screen, open for as long as it is mounted. */
+export const Dialog = (props: DialogProps): ReactElement => (
+  <Overlay onBack={props.onClose}>
+    <DialogPanel {...props} />
+  </Overlay>
+);

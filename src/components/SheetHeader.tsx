@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { PanGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface SheetHeaderProps {
+  title?: string;
+  closeLabel: string;
+  onClose: () => void;
+  swipe: PanGesture;
+  hasHandle: boolean;
+}
+
+export const SheetHeader = ({
+  title,
+  closeLabel,
+  onClose,
+  swipe,
+  hasHandle,
+}: SheetHeaderProps): ReactElement => (
+  <GestureDetector gesture={swipe}>
+    <View collapsable={false}>
+      {hasHandle && (
+        <View className="absolute top-2 h-1 w-9 self-center rounded-full bg-handle" />
+      )}
+      <View
+        className={`flex-row items-center justify-end pl-4 pr-2 ${title ? 'pb-1 pt-3' : ''}`}
+      >
+        {title ? (
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant="title"
+            className="flex-1"
+          >
+            {title}
+          </AppText>
+        ) : null}
+        <IconButton icon="close" label={closeLabel} onPress={onClose} />
+      </View>
+    </View>
+  </GestureDetector>
+);

@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useDialogFocus } from '@/hooks/useDialogFocus';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useSwipeDown } from '@/hooks/useSwipeDown';
+
+import { Backdrop } from './Backdrop';
+import { SafeFrame } from './SafeFrame';
+import { SheetHeader } from './SheetHeader';
+
+export interface SheetProps {
+  title: string;
+  /** For content that starts with a heading of its own. */
+  hideTitle?: boolean;
+  closeLabel?: string;
+  /** A fixed height, which a virtualised list needs. Otherwise the sheet fits its content. */
+  tall?: boolean;
+  onClose: () => void;
+  /** Where focus goes afterwards, when not to the control that opened the sheet. */
+  returnFocus?: () => void;
+  /** A Column or a list. */
+  children: ReactNode;
+}
+
+/** A sheet's backdrop and panel: from the bottom edge on a phone, centred on wide screens. */
+export const SheetPanel = ({
+  title,
+  hideTitle,
+  closeLabel = 'Close',
+  tall,
+  onClose,
+  returnFocus,
+  children,
+}: SheetProps): ReactElement => {
+  const isWide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
+  const panel = useDialogFocus(returnFocus);
+  const { swipe, dragStyle } = useSwipeDown(!isWide, onClose);
+  return (
+    <View className="flex-1 bg-black/60">
+      <SafeFrame toBottomEdge={!isWide}>
+        <View
+          className={`flex-1 items-center ${isWide ? 'justify-center p-4' : 'justify-end pt-12'}`}
+        >
+          <Backdrop onPress={onClose} />
+          <Animated.View
+            style={[
+              {
+                width: isWide ? 560 : '100%',
+                flexShrink: 1,
+                flexBasis: tall ? 720 : 'auto',
+              },
+              dragStyle,
+            ]}
+          >
+            <View
+              ref={panel}
+              role="dialog"
+              aria-modal
+              aria-label={title}
+              tabIndex={-1}
+              onAccessibilityEscape={onClose}
+              className={`shrink grow bg-panel web:outline-none ${isWide ? 'rounded-2xl' : 'rounded-t-2xl'}`}
+              style={{ paddingBottom: isWide ? 0 : bottom }}
+            >
+              <SheetHeader
+                title={hideTitle ? undefined : title}
+                closeLabel={closeLabel}
+                onClose={onClose}
+                swipe={swipe}
+                hasHandle={!isWide}
+              />
+              {children}
+            </View>
+          </Animated.View>
+        </View>
+      </SafeFrame>
+    </View>
+  );
+};

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import type { TextInputProps } from 'react-native';
+import { TextInput, View } from 'react-native';
+
+import { colors } from '@/theme/colors';
+
+import type { IconName } from './Icon';
+import { Icon } from './Icon';
+
+interface TextFieldProps extends TextInputProps {
+  /** The field's name, and its placeholder unless one is given. */
+  label: string;
+  icon?: IconName;
+}
+
+export const TextField = ({
+  label,
+  icon,
+  ...rest
+}: TextFieldProps): ReactElement => (
+  <View className="justify-center">
+    <TextInput
+      aria-label={label}
+      placeholder={label}
+      placeholderTextColor={colors.muted}
+      cursorColor={colors.link}
+      keyboardAppearance="dark"
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      className={`min-h-11 rounded-lg border border-line bg-field py-2 pr-3 text-[1rem] text-ink ${icon ? 'pl-11' : 'pl-3'}`}
+      {...rest}
+    />
+    {icon && (
+      <View className="pointer-events-none absolute left-3">
+        <Icon name={icon} />
+      </View>
+    )}
+  </View>
+);

@@ -1,0 +1,67 @@
+import '@/theme/global.css';
+
+import { DarkTheme, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { loadJournal } from '@/actions/journal.actions';
+import { launch } from '@/actions/launch.actions';
+import { SouthernSky } from '@/components/moon/hemisphere';
+import { breathe } from '@/services/scheduler.service';
+import { useLaunchStore } from '@/stores/launch.store';
+import { usePreferencesStore } from '@/stores/preferences.store';
+import { colors } from '@/theme/colors';
+
+import { AppStack } from './AppStack';
+import { LockGate } from './lock/LockGate';
+import { Trouble } from './Trouble';
+
+void SplashScreen.preventAutoHideAsync();
+
+const THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.page },
+};
+
+export const App = (): ReactElement => {
+  const status = useLaunchStore((state) => state.status);
+  const isSouthern = usePreferencesStore(
+    ({ settings }) => (settings.location?.lat ?? 0) < 0,
+  );
+
+  useEffect(() => {
+    void launch();
+  }, []);
+
+  useEffect(() => {
+    if (status !== 'loading') SplashScreen.hide();
+    if (status === 'ready') void breathe().then(loadJournal);
+  }, [status]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+      <StatusBar style="light" />
+      <KeyboardProvider>
+        <ThemeProvider value={THEME}>
+          <SouthernSky value={isSouthern}>
+            {status === 'failed' && (
+              <Trouble
+                title="Your settings could not be read"
+                onRetry={launch}
+              />
+            )}
+            {status === 'ready' && (
+              <LockGate>
+                <AppStack />
+              </LockGate>
+            )}
+          </SouthernSky>
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+};

@@ -1,0 +1,35 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OverlayHost } from '@/components/Overlay';
+
+import { ToastOutlet } from './ToastOutlet';
+
+const ABOVE_TABS_AND_WRITE = 148;
+
+interface ScreenFrameProps {
+  route: string;
+  children: ReactNode;
+}
+
+/** What every screen has: room for its sheets, dialogs and toasts. */
+export const ScreenFrame = ({
+  route,
+  children,
+}: ScreenFrameProps): ReactElement => {
+  const isFocused = useIsFocused();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View className="flex-1">
+      <OverlayHost isActive={isFocused}>{children}</OverlayHost>
+      {/* The Editor has an outlet of its own, which rides above the keyboard. */}
+      {route !== 'editor' && (
+        <ToastOutlet
+          bottom={bottom + (route === '(tabs)' ? ABOVE_TABS_AND_WRITE : 80)}
+        />
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,31 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Toast } from '@/components/Toast';
+import { useToastStore } from '@/stores/toast.store';
+
+// The web build understands `box-none` only in a style sheet.
+const styles = StyleSheet.create({ outlet: { pointerEvents: 'box-none' } });
+
+interface ToastOutletProps {
+  /** Distance from the parent's bottom edge. */
+  bottom: number;
+}
+
+/** Stays mounted while empty, since browsers read out only a status that changes. */
+export const ToastOutlet = ({ bottom }: ToastOutletProps): ReactElement => {
+  const isFocused = useIsFocused();
+  const toast = useToastStore((state) => (isFocused ? state.toast : null));
+  return (
+    <View
+      role="status"
+      className="absolute inset-x-4 items-center"
+      style={[styles.outlet, { bottom }]}
+    >
+      {toast && (
+        <Toast key={toast.id} message={toast.message} onUndo={toast.onUndo} />
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,42 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { goBack } from '@/actions/navigation.actions';
+import { Button } from '@/components/Button';
+import { Column } from '@/components/Column';
+import { EmptyState } from '@/components/EmptyState';
+
+interface TroubleProps {
+  title: string;
+  onRetry: () => void;
+  children?: ReactNode;
+}
+
+export const Trouble = ({
+  title,
+  onRetry,
+  children,
+}: TroubleProps): ReactElement => (
+  <View className="flex-1 bg-page">
+    <Column>
+      <EmptyState
+        title={title}
+        message="Your entries and drafts are untouched. Try again, or close Earthshine and open it again."
+      >
+        <Button label="Try again" onPress={onRetry} />
+        {children}
+      </EmptyState>
+    </Column>
+  </View>
+);
+
+export const AppTrouble = ({ retry }: ErrorBoundaryProps): ReactElement => (
+  <Trouble title="Something went wrong" onRetry={retry} />
+);
+
+export const ScreenTrouble = ({ retry }: ErrorBoundaryProps): ReactElement => (
+  <Trouble title="This screen could not be shown" onRetry={retry}>
+    <Button kind="link" label="Back" onPress={goBack} />
+  </Trouble>
+);

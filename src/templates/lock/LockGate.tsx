@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+interface LockGateProps {
+  children: ReactNode;
+}
+
+export const LockGate = ({ children }: LockGateProps): ReactNode => children;

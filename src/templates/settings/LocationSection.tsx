@@ -1,0 +1,1 @@
+export const LocationSection = (): null => null;

@@ -1,0 +1,40 @@
+/** AsyncStorage in memory, with a hook for making any call slow or fail. */
+export const disk = {
+  values: new Map(),
+  /** Runs before each call as `(call, key, value)`. It may wait or throw. */
+  before: null,
+  /** Runs after a call has taken effect. Throwing here loses only its answer. */
+  after: null,
+  reset() {
+    Object.assign(disk, { values: new Map(), before: null, after: null });
+  },
+  fill(values) {
+    Object.entries(values).forEach(([key, text]) => disk.values.set(key, text));
+  },
+  /** The decoded values whose keys start with the prefix. */
+  read: (prefix) =>
+    [...disk.values]
+      .filter(([key]) => key.startsWith(prefix))
+      .map(([, text]) => JSON.parse(text).value),
+  entries: () => disk.read('earthshine:page:').flat(),
+  drafts: () => disk.read('earthshine:draft:'),
+};
+
+const call = (name, effect) => async (key, value) => {
+  await disk.before?.(name, key, value);
+  const result = await effect(key, value);
+  await disk.after?.(name, key, value);
+  return result;
+};
+
+const removeItem = call('removeItem', (key) => void disk.values.delete(key));
+
+export const asyncStorage = {
+  getItem: call('getItem', (key) => disk.values.get(key) ?? null),
+  setItem: call('setItem', (key, value) => void disk.values.set(key, value)),
+  getAllKeys: call('getAllKeys', () => [...disk.values.keys()]),
+  // One key at a time, as on iOS, where it is not atomic.
+  multiRemove: async (keys) => {
+    for (const key of keys) await removeItem(key);
+  },
+};

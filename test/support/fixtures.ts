@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+
+import { draftOf } from '@/helpers/journal/drafts';
+import { stampWithMoon } from '@/helpers/journal/entries';
+import { DEFAULT_PREFERENCES } from '@/types/preferences';
+
+/** A Monday evening in Lisbon: Waxing Gibbous, 82%, in Gemini. */
+export const TONIGHT = '2027-01-18T21:10:00+00:00';
+
+/** Emotions by name, the first one primary. */
+export const feeling = (...names) =>
+  names.map((emotion, index) => ({
+    emotion,
+    intensity: 3,
+    primary: index === 0,
+  }));
+
+export const anEntry = ({ entryAt = TONIGHT, ...fields } = {}) => {
+  const createdAt = new Date(entryAt).toISOString();
+  return stampWithMoon({
+    id: randomUUID(),
+    createdAt,
+    updatedAt: createdAt,
+    entryAt,
+    title: '',
+    body: 'A quiet day.',
+    promptId: null,
+    emotions: [],
+    ...fields,
+  });
+};
+
+export const aDraft = ({ place = {}, isEdit = false, ...fields } = {}) => {
+  const draft = draftOf(anEntry(fields), isEdit);
+  return { ...draft, place: { ...draft.place, ...place } };
+};
+
+const SUBSCRIBED = {
+  active: true,
+  plan: 'annual',
+  expiresAt: '2199-01-01T00:00:00.000Z',
+  checkedAt: '2027-01-01T00:00:00.000Z',
+};
+
+/** What storage holds for a subscriber who has been through onboarding, by key. */
+export const storedJournal = ({
+  entries = [],
+  drafts = [],
+  profile = {},
+  settings = {},
+  entitlement = SUBSCRIBED,
+} = {}) => {
+  const values = {
+    preferences: {
+      ...DEFAULT_PREFERENCES,
+      profile: { ...DEFAULT_PREFERENCES.profile, onboarded: true, ...profile },
+      settings: { ...DEFAULT_PREFERENCES.settings, ...settings },
+    },
+    ...(entitlement && { entitlement }),
+  };
+  for (let at = 0; at < entries.length; at += 25)
+    values[`page:0:${at / 25}`] = entries.slice(at, at + 25);
+  for (const draft of drafts) values[`draft:${draft.id}`] = draft;
+  return Object.fromEntries(
+    Object.entries(values).map(([name, value]) => [
+      `earthshine:${name}`,
+      JSON.stringify({ version: 1, value }),
+    ]),
+  );
+};
+
+export const LISBON = {
+  name: 'Lisbon',
+  lat: 38.72,
+  lon: -9.14,
+  tz: 'Europe/Lisbon',
+  source: 'manual',
+};
