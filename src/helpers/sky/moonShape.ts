@@ -1,0 +1,17 @@
+export const MOON_RADIUS = 100;
+
+/**
+ * The sunlit part of the disc as seen from the north, as an SVG path around 0,0.
+ * It runs down the bright limb and back up the terminator, which is half an ellipse.
+ */
+export const litPath = (phaseAngle: number): string => {
+  const radians = (phaseAngle * Math.PI) / 180;
+  const litSide = Math.sin(radians) >= 0 ? 1 : -1;
+  const terminatorX = litSide * MOON_RADIUS * Math.cos(radians);
+  return [
+    `M0 ${-MOON_RADIUS}`,
+    `A${MOON_RADIUS} ${MOON_RADIUS} 0 0 ${litSide > 0 ? 1 : 0} 0 ${MOON_RADIUS}`,
+    `A${Math.abs(terminatorX).toFixed(2)} ${MOON_RADIUS} 0 0 ${terminatorX > 0 ? 0 : 1} 0 ${-MOON_RADIUS}`,
+    'Z',
+  ].join('');
+};
