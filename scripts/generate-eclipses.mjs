@@ -1,0 +1,78 @@
+// Finding one eclipse takes a phone up to 30 ms, so they are found here, once.
+import {
+  NextGlobalSolarEclipse,
+  NextLunarEclipse,
+  SearchGlobalSolarEclipse,
+  SearchLunarEclipse,
+} from 'astronomy-engine';
+
+import { writeTable } from './write-table.mjs';
+
+const FROM = new Date('1900-01-01');
+const TO = new Date('2101-01-01');
+
+// astronomy-engine calls a hybrid eclipse total, and one whose axis misses the Earth partial.
+// These kinds are from Eclipse Predictions by Fred Espenak and Jean Meeus (NASA's GSFC).
+const DAYS_BY_KIND = {
+  hybrid: [
+    '1908-12-23',
+    '1909-06-17',
+    '1912-04-17',
+    '1930-04-28',
+    '1986-10-03',
+    '1987-03-29',
+    '2005-04-08',
+    '2013-11-03',
+    '2023-04-20',
+    '2031-11-14',
+    '2049-11-25',
+    '2050-05-20',
+    '2067-12-06',
+  ],
+  total: ['1928-05-19', '1957-10-23', '1967-11-02', '2043-04-09'],
+  annular: ['1950-03-18', '1957-04-30', '2014-04-29', '2043-10-03'],
+};
+
+const findAll = (search, next) => {
+  const found = [];
+  for (let one = search(FROM); one.peak.date < TO; one = next(one.peak))
+    found.push(one);
+  return found;
+};
+
+const peakOf = ({ peak }) => Math.round(peak.date.getTime() / 1000) * 1000;
+const minutesOf = (semiDuration) => Math.round(semiDuration * 2);
+
+const lunarRow = (eclipse) => ({
+  peak: peakOf(eclipse),
+  kind: eclipse.kind,
+  minutes: [eclipse.sd_penum, eclipse.sd_partial, eclipse.sd_total].map(
+    minutesOf,
+  ),
+});
+
+const solarRow = (eclipse) => {
+  const day = eclipse.peak.date.toISOString().slice(0, 10);
+  return {
+    peak: peakOf(eclipse),
+    kind:
+      Object.keys(DAYS_BY_KIND).find((kind) =>
+        DAYS_BY_KIND[kind].includes(day),
+      ) ?? eclipse.kind,
+    place:
+      eclipse.latitude === undefined
+        ? null
+        : [eclipse.latitude, eclipse.longitude].map((degrees) =>
+            Number(degrees.toFixed(2)),
+          ),
+  };
+};
+
+writeTable(
+  'lunarEclipses',
+  findAll(SearchLunarEclipse, NextLunarEclipse).map(lunarRow),
+);
+writeTable(
+  'solarEclipses',
+  findAll(SearchGlobalSolarEclipse, NextGlobalSolarEclipse).map(solarRow),
+);

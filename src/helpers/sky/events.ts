@@ -1,0 +1,34 @@
+import { DAY, FIRST_DAY, LAST_DAY } from '@/helpers/time/wallTime';
+import type { SkyEvent, SkyEventType } from '@/types/sky';
+import { SKY_EVENT_TYPES } from '@/types/sky';
+
+import { EVENT_SOURCES } from './eventSources';
+
+// A day to spare at each end, so that the first and last dates are whole in every zone.
+const EARLIEST = Date.parse(FIRST_DAY) - DAY;
+const LATEST = Date.parse(LAST_DAY) + 2 * DAY;
+
+/** Events that peak in [from, to), in order. Over a long span, name only the types needed. */
+export const eventsBetween = (
+  from: number,
+  to: number,
+  types: readonly SkyEventType[] = SKY_EVENT_TYPES,
+): SkyEvent[] => {
+  const start = Math.max(from, EARLIEST);
+  const end = Math.min(to, LATEST);
+  return [...new Set(types.map((type) => EVENT_SOURCES[type]))]
+    .flatMap((source) => source(start, end, types))
+    .filter(
+      ({ type, peak }) => types.includes(type) && peak >= start && peak < end,
+    )
+    .sort((a, b) => a.peak - b.peak);
+};
+
+/** Null for any text that is not an event's id. */
+export const eventById = (id: string): SkyEvent | null => {
+  const midnight = Date.parse(id.slice(-10));
+  return (
+    eventsBetween(midnight, midnight + DAY).find((event) => event.id === id) ??
+    null
+  );
+};
