@@ -1,0 +1,28 @@
+import type { Entitlement } from '@/types/subscription';
+import { cachedEntitlementSchema } from '@/types/subscription';
+
+import { inTurn, readValue, removeKeys, writeValue } from './storage.service';
+
+const KEY = 'earthshine:entitlement';
+
+/** A damaged cache counts as none, since the store can fill it again. */
+export const readCachedEntitlement = async (): Promise<Entitlement | null> => {
+  const stored = await readValue(KEY, cachedEntitlementSchema);
+  return stored.state === 'sound' ? stored.value : null;
+};
+
+export const cacheEntitlement = (
+  answer: Entitlement | null,
+  now: number,
+): Promise<void> =>
+  inTurn(KEY, async () => {
+    const cached = await readCachedEntitlement();
+    const isKnown =
+      cached?.active === answer?.active &&
+      cached?.plan === answer?.plan &&
+      cached?.expiresAt === answer?.expiresAt;
+    if (isKnown) return;
+    await (answer
+      ? writeValue(KEY, { ...answer, checkedAt: new Date(now).toISOString() })
+      : removeKeys([KEY]));
+  });
