@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { LunarDetails } from './sky';
 import { PHASE_NAMES, ZODIAC_SIGNS } from './sky';
 
 export const EMOTIONS = [
@@ -46,6 +47,9 @@ export const entrySchema = writingSchema.extend({
   moonSign: z.enum(ZODIAC_SIGNS),
 });
 export type Entry = z.infer<typeof entrySchema>;
+
+/** An entry's time and its Moon. */
+export type Moment = Pick<Writing, 'entryAt'> & LunarDetails;
 
 const selectionSchema = z.object({ start: z.number(), end: z.number() });
 /** Offsets in UTF-16 units, as text inputs report them. A caret has both equal. */

@@ -11,3 +11,6 @@ export interface ReadableFile {
   size: number;
   read: (offset: number, length: number) => Promise<Uint8Array>;
 }
+
+/** Told the share of some long work that is done, 0 to 1. */
+export type OnProgress = (share: number) => void;

@@ -11,3 +11,15 @@ export interface Prompt {
   /** A reflection's three to five questions. */
   steps?: readonly string[];
 }
+
+/** Anything that can be carried into an entry. */
+export interface Carriable {
+  /** Becomes the entry's `promptId`. Null for the writer's own earlier words. */
+  id: string | null;
+  kind: 'prompt' | 'reflection' | 'event' | 'quote';
+  /** One line each. */
+  quotes: readonly string[];
+}
+
+/** For each line quoted in a saved entry, the `entryAt` of the latest that quotes it. */
+export type Answers = ReadonlyMap<string, string>;

@@ -1,3 +1,4 @@
+import { linesOf } from '@/helpers/text/quotes';
 import { HOUR, phoneInstant, phoneTime } from '@/helpers/time/wallTime';
 import type { Draft, Selection, Writing } from '@/types/entry';
 
@@ -40,7 +41,13 @@ export const blankDraft = (id: string, now: number): Draft => {
   );
 };
 
-export const isBlank = ({ title, body, emotions }: Writing): boolean =>
+/** A browser's text field counts a CRLF as one character, which would put the caret out. */
+export const withPlainLineEnds = <Page extends Writing>(page: Page): Page =>
+  page.body.includes('\r')
+    ? { ...page, body: linesOf(page.body).join('\n') }
+    : page;
+
+const isBlank = ({ title, body, emotions }: Writing): boolean =>
   !title.trim() && !body.trim() && !emotions.length;
 
 /** Whether the two would read the same. */
@@ -49,6 +56,10 @@ export const readsTheSame = (a: Writing, b: Writing): boolean =>
   a.body === b.body &&
   a.entryAt === b.entryAt &&
   JSON.stringify(a.emotions) === JSON.stringify(b.emotions);
+
+/** A draft is kept once it says something that `origin`, the untouched page, did not. */
+export const isWorthKeeping = (draft: Draft, origin: Writing | null): boolean =>
+  (draft.isEdit || !isBlank(draft)) && !(origin && readsTheSame(draft, origin));
 
 export const lastTouchedFirst = (drafts: readonly Draft[]): Draft[] =>
   [...drafts].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));

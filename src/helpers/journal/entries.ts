@@ -1,6 +1,5 @@
 import { cycleNumber, lunarDetailsAt } from '@/helpers/sky/moon';
-import type { Emotion, Entry, Writing } from '@/types/entry';
-import type { LunarDetails } from '@/types/sky';
+import type { Emotion, Entry, Moment, Writing } from '@/types/entry';
 
 export const instantOf = ({ entryAt }: Pick<Writing, 'entryAt'>): number =>
   Date.parse(entryAt);
@@ -8,10 +7,11 @@ export const instantOf = ({ entryAt }: Pick<Writing, 'entryAt'>): number =>
 export const primaryEmotionOf = ({ emotions }: Writing): Emotion | null =>
   emotions.find(({ primary }) => primary)?.emotion ?? null;
 
+export const plainTextOf = ({ title, body }: Writing): string =>
+  [title, body].filter(Boolean).join('\n\n');
+
 /** The days named New on both sides of a New Moon count in the cycle that it opens. */
-export const cycleOf = (
-  entry: Pick<Writing, 'entryAt'> & LunarDetails,
-): number =>
+export const cycleOf = (entry: Moment): number =>
   cycleNumber(
     instantOf(entry),
     entry.phaseName === 'New' ? 0 : entry.phaseAngle,
@@ -38,7 +38,12 @@ export const writingOf = ({
   emotions,
 });
 
+export const momentAt = (entryAt: string): Moment => ({
+  entryAt,
+  ...lunarDetailsAt(instantOf({ entryAt })),
+});
+
 export const stampWithMoon = (writing: Writing): Entry => ({
   ...writingOf(writing),
-  ...lunarDetailsAt(instantOf(writing)),
+  ...momentAt(writing.entryAt),
 });

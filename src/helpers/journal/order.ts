@@ -1,6 +1,8 @@
+import { firstIndex } from '@/helpers/firstIndex';
+import { DAY, dayOf } from '@/helpers/time/wallTime';
 import type { Entry } from '@/types/entry';
 
-import { instantOf } from './entries';
+import { cycleOf, instantOf } from './entries';
 
 interface Timed {
   entry: Entry;
@@ -14,22 +16,53 @@ const tieBreak = ({ createdAt, id }: Entry): string => createdAt + id;
 const compare = (a: Timed, b: Timed): number =>
   b.instant - a.instant || (tieBreak(a.entry) > tieBreak(b.entry) ? -1 : 1);
 
+/** The order of every list that the functions below take. */
 export const newestFirst = (entries: Iterable<Entry>): Entry[] =>
   Array.from(entries, timed)
     .sort(compare)
     .map(({ entry }) => entry);
 
-/** Adds or replaces one entry in a list that is already newest first. */
+export const withoutEntry = (entries: readonly Entry[], id: string): Entry[] =>
+  entries.filter((entry) => entry.id !== id);
+
 export const withEntry = (entries: readonly Entry[], entry: Entry): Entry[] => {
-  const list = entries.filter(({ id }) => id !== entry.id);
   const added = timed(entry);
-  let low = 0;
-  let high = list.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (compare(timed(list[middle]), added) < 0) low = middle + 1;
-    else high = middle;
-  }
-  list.splice(low, 0, entry);
-  return list;
+  const at = firstIndex(
+    entries.length,
+    (index) => compare(timed(entries[index]), added) > 0,
+  );
+  return entries.slice(0, at).concat(entry, entries.slice(at));
 };
+
+const firstBefore = (entries: readonly Entry[], instant: number): number =>
+  firstIndex(entries.length, (index) => instantOf(entries[index]) < instant);
+
+/** Those whose instant is in [from, to). */
+export const entriesBetween = (
+  entries: readonly Entry[],
+  from: number,
+  to: number,
+): Entry[] =>
+  entries.slice(firstBefore(entries, to), firstBefore(entries, from));
+
+/** Those whose own date is from the first day to the last, wherever they were written. */
+export const entriesDated = (
+  entries: readonly Entry[],
+  first: string,
+  last: string,
+): Entry[] =>
+  entriesBetween(
+    entries,
+    Date.parse(first) - DAY,
+    Date.parse(last) + 2 * DAY,
+  ).filter(({ entryAt }) => dayOf(entryAt) >= first && dayOf(entryAt) <= last);
+
+/** The latest entry of the same phase in an earlier lunar cycle. */
+export const lastTimeAtPhase = (
+  entries: readonly Entry[],
+  entry: Entry,
+): Entry | undefined =>
+  entriesBetween(entries, -Infinity, instantOf(entry)).find(
+    (other) =>
+      other.phaseName === entry.phaseName && cycleOf(other) < cycleOf(entry),
+  );

@@ -33,6 +33,20 @@ const lengthProblem = (field: TextField, text: string): EntryProblem | null => {
   };
 };
 
+/** Why a body has no room for the prompt, reflection or event just put in it. */
+export const carryProblem = (
+  body: string,
+  kind: string,
+): EntryProblem | null => {
+  const problem = lengthProblem('body', body);
+  return (
+    problem && {
+      ...problem,
+      message: `There is no room for this ${kind}. ${problem.message}`,
+    }
+  );
+};
+
 /** Why this cannot be a saved entry, in words that say what to do. */
 export const entryProblem = ({
   title,

@@ -3,12 +3,12 @@ import { SearchSunLongitude } from 'astronomy-engine';
 import LUNAR_ECLIPSES from '@/content/lunarEclipses.json';
 import { METEOR_SHOWERS } from '@/content/meteorShowers';
 import SOLAR_ECLIPSES from '@/content/solarEclipses.json';
+import { remember } from '@/helpers/remember';
 import { capitalise } from '@/helpers/text/words';
 import { DAY, dayOf, MINUTE, wallTimeAt } from '@/helpers/time/wallTime';
 import type { PhaseName, SkyEvent, SkyEventType } from '@/types/sky';
 
 import { majorPhasesBetween, phaseLabel } from './moon';
-import { remember } from './remember';
 
 /** Gives at least its events of those types that peak in [from, to), in any order. */
 type EventSource = (
@@ -81,7 +81,7 @@ const sunReaches = (longitude: number, year: number): number => {
   return time.date.getTime();
 };
 
-const seasonsAndShowersOf = remember((year) => [
+const seasonsAndShowersOf = remember((year: number) => [
   ...SEASONS.map(([month, type], index) =>
     eventAt(type, `${month} ${type}`, sunReaches(index * 90, year)),
   ),

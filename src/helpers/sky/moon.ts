@@ -1,10 +1,9 @@
 import { EclipticGeoMoon, KM_PER_AU, MoonPhase } from 'astronomy-engine';
 
+import { remember } from '@/helpers/remember';
 import { DAY } from '@/helpers/time/wallTime';
 import type { LunarDetails, MajorPhase, PhaseName } from '@/types/sky';
 import { PHASE_NAMES, ZODIAC_SIGNS } from '@/types/sky';
-
-import { remember } from './remember';
 
 const PHASE_WIDTH = 360 / PHASE_NAMES.length;
 const MEAN_CYCLE = 29.530588861 * DAY;
@@ -50,7 +49,7 @@ export const lunarDetailsAt = (instant: number): LunarDetails => {
  * steps from its mean time land within a second, at a third of the cost of
  * `SearchMoonQuarter`, and give every screen the same instant.
  */
-const quarterInstant = remember((quarter) => {
+const quarterInstant = remember((quarter: number) => {
   const degreesPast = (instant: number): number => {
     const turns = phaseAngleAt(instant) / 360 - quarter / 4;
     return (turns - Math.round(turns)) * 360;

@@ -1,4 +1,4 @@
-import { clockOf, DAY, dayOf, HOUR, MINUTE } from './wallTime';
+import { clockOf, DAY, dayOf, HOUR, MINUTE, phoneDay } from './wallTime';
 
 export const MONTH_NAMES = [
   'January',
@@ -44,6 +44,15 @@ export const formatDay = (wallTime: string, pattern: string): string => {
   return pattern.replace(/\w+/g, (token) => String(parts[token]));
 };
 
+/** `20 December`, with the year once it is too long before `seenFrom` to go without saying. */
+export const formatDayFrom = (wallTime: string, seenFrom: string): string => {
+  const gap = Date.parse(dayOf(seenFrom)) - Date.parse(dayOf(wallTime));
+  return formatDay(
+    wallTime,
+    gap >= 0 && gap < 300 * DAY ? 'D MMMM' : 'D MMMM YYYY',
+  );
+};
+
 /** `21:10` or `9:10 pm`, from `HH:mm`. */
 export const formatClock = (clock: string, hour12: boolean): string => {
   if (!hour12) return clock;
@@ -68,3 +77,14 @@ export const formatSpan = (milliseconds: number): string => {
   if (hours) return `${hours} h ${minutes} min`;
   return minutes ? `${minutes} min` : 'under a minute';
 };
+
+/** `30 s`, `1 min 59 s` */
+export const formatCountdown = (milliseconds: number): string => {
+  const seconds = Math.ceil(milliseconds / 1000);
+  const minutes = Math.floor(seconds / 60);
+  return `${minutes ? `${minutes} min ` : ''}${seconds % 60} s`;
+};
+
+/** An ISO timestamp's date on the phone's calendar: `18 January 2027`. */
+export const formatDate = (timestamp: string): string =>
+  formatDay(phoneDay(Date.parse(timestamp)), 'D MMMM YYYY');

@@ -17,6 +17,9 @@ export const twoDigits = (value: number): string =>
 
 export const dayOf = (wallTime: string): string => wallTime.slice(0, 10);
 
+/** `YYYY-MM` */
+export const monthOf = (wallTime: string): string => wallTime.slice(0, 7);
+
 /** `HH:mm` */
 export const clockOf = (wallTime: string): string => wallTime.slice(11, 16);
 

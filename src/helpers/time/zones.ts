@@ -30,3 +30,6 @@ export const zoneDayStart = (day: string, name: string): number => {
   const period = untils.findIndex((until, index) => midnightIn(index) < until);
   return Math.max(midnightIn(period), untils[period - 1] ?? -Infinity);
 };
+
+/** `America/New York` */
+export const zoneLabel = (name: string): string => name.replace(/_/g, ' ');

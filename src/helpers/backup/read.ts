@@ -1,0 +1,143 @@
+import type { ZodType } from 'zod';
+
+import { stampWithMoon } from '@/helpers/journal/entries';
+import { entryProblem, MAX_EMOTIONS } from '@/helpers/journal/rules';
+import { shorten } from '@/helpers/text/cut';
+import type { Entry, EntryEmotion } from '@/types/entry';
+
+import { Refusal } from './refusal';
+import type { BackupFile } from './schema';
+import {
+  BACKUP_VERSION,
+  backupEmotionSchema,
+  backupEntrySchema,
+  backupSchema,
+} from './schema';
+
+export interface BackupRow {
+  entry: Entry;
+  isDraft: boolean;
+}
+
+const fieldOf = (row: unknown, field: string): unknown => Object(row)[field];
+
+/** `Entry 3 (“Halfway”)` */
+const entryName = (row: unknown, index: number): string => {
+  const label = [fieldOf(row, 'title'), fieldOf(row, 'id')].find(
+    (value): value is string => typeof value === 'string' && value !== '',
+  );
+  return `Entry ${index + 1}${label ? ` (“${shorten(label, 40)}”)` : ''}`;
+};
+
+const parse = <Value>(
+  schema: ZodType<Value>,
+  row: unknown,
+  name: () => string,
+): Value => {
+  const result = schema.safeParse(row);
+  if (result.success) return result.data;
+  const field = result.error.issues[0].path.join('.');
+  throw new Refusal(
+    field
+      ? `${name()} has a missing or invalid “${field}”.`
+      : `${name()} has no fields.`,
+  );
+};
+
+const parseJson = (text: string): unknown => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    const opening = /\S/.exec(text)?.[0];
+    if (!opening) throw new Refusal('The file is empty.');
+    if (opening === '{')
+      throw new Refusal(
+        'The file is cut off or damaged: it is not valid JSON.',
+      );
+    return null;
+  }
+};
+
+export const readBackupFile = (text: string): BackupFile => {
+  const json = parseJson(text);
+  const version = fieldOf(json, 'version');
+  if (
+    fieldOf(json, 'exportedAt') === undefined &&
+    fieldOf(json, 'emotions') === undefined
+  )
+    throw new Refusal(
+      'This is not an Earthshine backup. Choose a JSON file made by Earthshine.',
+    );
+  if (typeof version === 'number' && version > BACKUP_VERSION)
+    throw new Refusal(
+      'This backup is from a newer version. Update Earthshine, then try again.',
+    );
+  return parse(backupSchema, json, () => 'The backup');
+};
+
+/** Adds an entry, as yet without its emotions, to the rows read so far. */
+export const readEntry = (
+  rows: Map<string, BackupRow>,
+  raw: unknown,
+  index: number,
+): void => {
+  const name = (): string => entryName(raw, index);
+  const { draft, ...fields } = parse(backupEntrySchema, raw, name);
+  if (rows.has(fields.id))
+    throw new Refusal(`${name()} has the same “id” as an earlier one.`);
+  rows.set(fields.id, { entry: { ...fields, emotions: [] }, isDraft: draft });
+};
+
+export const readEmotion = (
+  rows: Map<string, BackupRow>,
+  raw: unknown,
+  index: number,
+): void => {
+  const row = rows.get(String(fieldOf(raw, 'entryId')));
+  if (!row)
+    throw new Refusal(
+      `Emotion ${index + 1} has an “entryId” that no entry has.`,
+    );
+  const { emotion, intensity, primary } = parse(backupEmotionSchema, raw, () =>
+    entryName(row.entry, [...rows.values()].indexOf(row)),
+  );
+  row.entry.emotions.push({ emotion, intensity, primary });
+};
+
+const emotionsProblem = (emotions: readonly EntryEmotion[]): string | null => {
+  if (emotions.length > MAX_EMOTIONS) return 'An entry has at most three.';
+  if (new Set(emotions.map(({ emotion }) => emotion)).size < emotions.length)
+    return 'One of them is there twice.';
+  const primaries = emotions.filter(({ primary }) => primary).length;
+  return emotions.length && primaries !== 1
+    ? 'Exactly one must be primary.'
+    : null;
+};
+
+/** Holds a row to the Editor's rules. A draft may be empty or too long. */
+export const checkRow = (
+  { entry, isDraft }: BackupRow,
+  index: number,
+): void => {
+  const refuse = (field: string, message: string): never => {
+    throw new Refusal(
+      `${entryName(entry, index)} has a problem with “${field}”. ${message}`,
+    );
+  };
+  const problem = entryProblem(entry);
+  if (problem && (!isDraft || problem.field === 'entryAt'))
+    refuse(problem.field, problem.message);
+  const message = emotionsProblem(entry.emotions);
+  if (message) refuse('emotions', message);
+};
+
+/** The entry as the file has it, unless its Moon is not that of its time, as after a date edited by hand. */
+export const withTrueMoon = (entry: Entry): Entry => {
+  const stamped = stampWithMoon(entry);
+  const agrees =
+    Math.abs(stamped.phaseAngle - entry.phaseAngle) < 0.01 &&
+    Math.abs(stamped.illumination - entry.illumination) < 0.001 &&
+    stamped.phaseName === entry.phaseName &&
+    stamped.moonSign === entry.moonSign;
+  return agrees ? entry : stamped;
+};

@@ -1,0 +1,96 @@
+import { primaryEmotionOf } from '@/helpers/journal/entries';
+import { entriesBetween } from '@/helpers/journal/order';
+import { DAY } from '@/helpers/time/wallTime';
+import type { Emotion, Entry } from '@/types/entry';
+
+/** Radii from the Wheel's centre, in units so fine that whole ones place a dot well. */
+export const RIM = 1000;
+export const HUB = 310;
+const NEWEST = 930;
+const OLDEST = 380;
+
+const NEARBY_DEGREES = 15;
+
+const DAYS_IN = { '30 d': 30, '90 d': 90, '1 y': 365, All: Infinity };
+export type TimeFrame = keyof typeof DAYS_IN;
+export const TIME_FRAMES = Object.keys(DAYS_IN) as TimeFrame[];
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+const RADIANS = Math.PI / 180;
+
+/** New is at the top, and the cycle runs clockwise. */
+export const pointAt = (phaseAngle: number, radius: number): Point => ({
+  x: Math.round(radius * Math.sin(phaseAngle * RADIANS)),
+  y: Math.round(-radius * Math.cos(phaseAngle * RADIANS)),
+});
+
+export const angleAt = ({ x, y }: Point): number =>
+  (Math.atan2(x, -y) / RADIANS + 360) % 360;
+
+export const entriesOnWheel = (
+  entries: readonly Entry[],
+  frame: TimeFrame,
+  emotions: readonly (Emotion | null)[],
+  now: number,
+): Entry[] => {
+  const recent = entriesBetween(entries, now - DAYS_IN[frame] * DAY, Infinity);
+  return emotions.length
+    ? recent.filter((entry) => emotions.includes(primaryEmotionOf(entry)))
+    : recent;
+};
+
+/** By rank rather than by date, so that one entry from long ago does not crowd the rest to the rim. */
+const dotAt = (entries: readonly Entry[], index: number): Point =>
+  pointAt(
+    entries[index].phaseAngle,
+    NEWEST - ((NEWEST - OLDEST) * index) / Math.max(1, entries.length - 1),
+  );
+
+/** Dots shrink as the Wheel fills. */
+export const dotWidth = (count: number): number =>
+  Math.round(Math.min(72, Math.max(20, 1000 / Math.sqrt(count))));
+
+/** An SVG path for each primary emotion, whose round line caps are the dots. */
+export const dotPaths = (
+  entries: readonly Entry[],
+): Map<Emotion | null, string> => {
+  const paths = new Map<Emotion | null, string>();
+  entries.forEach((entry, index) => {
+    const { x, y } = dotAt(entries, index);
+    const emotion = primaryEmotionOf(entry);
+    paths.set(emotion, `${paths.get(emotion) ?? ''}M${x} ${y}h1`);
+  });
+  return paths;
+};
+
+const distance = (a: Point, b: Point): number =>
+  Math.hypot(a.x - b.x, a.y - b.y);
+
+/** The entry whose dot is nearest, if within reach, with any whose dots overlap it. */
+export const entriesAtPoint = (
+  entries: readonly Entry[],
+  point: Point,
+  reach: number,
+): Entry[] => {
+  const dots = entries.map((_, index) => dotAt(entries, index));
+  const [nearest] = dots
+    .filter((dot) => distance(dot, point) <= reach)
+    .sort((a, b) => distance(a, point) - distance(b, point));
+  const width = dotWidth(entries.length);
+  return nearest
+    ? entries.filter((_, index) => distance(dots[index], nearest) < width)
+    : [];
+};
+
+export const entriesNearAngle = (
+  entries: readonly Entry[],
+  angle: number,
+): Entry[] =>
+  entries.filter(({ phaseAngle }) => {
+    const gap = Math.abs(phaseAngle - angle);
+    return Math.min(gap, 360 - gap) <= NEARBY_DEGREES;
+  });

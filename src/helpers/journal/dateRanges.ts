@@ -1,0 +1,48 @@
+import { formatDay } from '@/helpers/time/format';
+import {
+  addDays,
+  FIRST_DAY,
+  isSupportedDay,
+  LAST_DAY,
+} from '@/helpers/time/wallTime';
+import type { DateRange } from '@/types/search';
+
+import { DATE_RULE } from './rules';
+
+export const presetRanges = (today: string): DateRange[] => {
+  const lastDays = (days: number): DateRange => ({
+    label: `Last ${days} days`,
+    from: addDays(today, 1 - days),
+    to: today,
+  });
+  const wholeYear = (label: string, year: number): DateRange => ({
+    label,
+    from: `${year}-01-01`,
+    to: `${year}-12-31`,
+  });
+  const year = Number(today.slice(0, 4));
+  return [
+    ...[7, 30, 90].map(lastDays),
+    wholeYear('This year', year),
+    wholeYear('Last year', year - 1),
+  ];
+};
+
+/** Either end may be empty, which leaves it open. */
+export const rangeProblem = (from: string, to: string): string | null => {
+  if ([from, to].some((day) => day && !isSupportedDay(day))) return DATE_RULE;
+  return to && from > to ? 'Choose a first day before the last.' : null;
+};
+
+export const customRange = (from: string, to: string): DateRange | null => {
+  if (!from && !to) return null;
+  const [first, last] = [from, to].map(
+    (day) => day && formatDay(day, 'D MMM YYYY'),
+  );
+  const openLabel = first ? `From ${first}` : `Until ${last}`;
+  return {
+    label: first && last ? `${first} to ${last}` : openLabel,
+    from: from || FIRST_DAY,
+    to: to || LAST_DAY,
+  };
+};

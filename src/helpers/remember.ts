@@ -1,0 +1,16 @@
+interface Memory<Key, Answer> {
+  get: (key: Key) => Answer | undefined;
+  set: (key: Key, answer: Answer) => unknown;
+}
+
+/** Works out each answer once. With a WeakMap, an answer lives as long as its key. */
+export const remember =
+  <Key, Answer>(
+    workOut: (key: Key) => Answer,
+    answers: Memory<NoInfer<Key>, NoInfer<Answer>> = new Map(),
+  ): ((key: Key) => Answer) =>
+  (key) => {
+    let answer = answers.get(key);
+    if (answer === undefined) answers.set(key, (answer = workOut(key)));
+    return answer;
+  };
