@@ -9,7 +9,7 @@ import {
   readPage,
   readPointer,
 } from './pages.service';
-import { breathe } from './scheduler.service';
+import { breathe, SLICE_MS } from './scheduler.service';
 
 /** Where each entry is stored. It is rebuilt from the pages, so it cannot go stale on disk. */
 export interface Catalogue {
@@ -23,7 +23,6 @@ export interface Catalogue {
 }
 
 const PAGES_PER_READ = 4;
-const SLICE_MS = 12;
 
 export const addHome = (
   { homes }: Catalogue,

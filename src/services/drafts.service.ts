@@ -7,6 +7,7 @@ import {
   listKeys,
   readValue,
   removeKeys,
+  writeText,
   writeValue,
 } from './storage.service';
 
@@ -37,6 +38,13 @@ export const draftKey = (id: string): string => PREFIX + id;
 
 export const writeDraft = (draft: Draft): Promise<void> =>
   inTurn(QUEUE, () => writeValue(draftKey(draft.id), draft));
+
+/** Moves damaged text to a key that no draft uses, where it can still be exported. */
+export const setAside = (key: string, text: string): Promise<void> =>
+  inTurn(QUEUE, async () => {
+    await writeText(`${key}:${Date.now()}`, text);
+    await removeKeys([key]);
+  });
 
 export const removeDraft = (id: string): Promise<void> =>
   inTurn(QUEUE, () => removeKeys([draftKey(id)]));

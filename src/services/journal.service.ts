@@ -1,5 +1,6 @@
 import { newestFirst } from '@/helpers/journal/order';
 import type { Entry } from '@/types/entry';
+import type { OnProgress } from '@/types/files';
 import type { UnreadablePart } from '@/types/storage';
 
 import type { Catalogue } from './catalogue.service';
@@ -23,9 +24,6 @@ export interface JournalContents {
   entries: Entry[];
   unreadable: UnreadablePart[];
 }
-
-/** Told the share of the work that is done, 0 to 1. */
-type OnProgress = (share: number) => void;
 
 const QUEUE = 'journal';
 
@@ -131,8 +129,6 @@ export const writeEntry = (entry: Entry): Promise<void> =>
       const entries = page.value.map((other) =>
         other.id === entry.id ? entry : other,
       );
-      if (!fitsOneRow(entries))
-        throw new Error('The page would be too large to read back.');
       await writePage(key, entries);
       written = true;
     }

@@ -6,9 +6,11 @@ import { entrySchema } from '@/types/entry';
 import type { Stored } from './storage.service';
 import {
   encodeValue,
+  isWithinRow,
   listKeys,
   readValue,
   removeKeys,
+  ROW_BYTES,
   writeValue,
 } from './storage.service';
 
@@ -17,9 +19,6 @@ export const POINTER_KEY = 'earthshine:journal';
 const PAGE_PREFIX = 'earthshine:page:';
 
 export const PAGE_SIZE = 25;
-
-/** Android reads a row through a window of 2 MiB. */
-const ROW_BYTES = 2_000_000;
 
 const pointerSchema = z.object({ set: z.int() });
 const pageSchema = z.array(entrySchema);
@@ -70,10 +69,7 @@ export const fitsOneRow = (entries: readonly Entry[]): boolean => {
     (sum, { title, body }) => sum + 6 * (title.length + body.length) + 1000,
     0,
   );
-  return (
-    most <= ROW_BYTES ||
-    new TextEncoder().encode(encodeValue(entries)).length <= ROW_BYTES
-  );
+  return most <= ROW_BYTES || isWithinRow(encodeValue(entries));
 };
 
 /** Clears what a Replace left behind. Without a sound pointer it removes nothing. */

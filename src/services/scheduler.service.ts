@@ -1,3 +1,50 @@
+import type { OnProgress } from '@/types/files';
+
+export const SLICE_MS = 12;
+/** Reading the clock costs as much as a light step does. */
+const STEPS_PER_LOOK = 8;
+
+export const pause = (milliseconds: number): Promise<void> =>
+  new Promise((resolve) => setTimeout(resolve, milliseconds));
+
 /** Lets taps and drawing through between slices of long work. */
-export const breathe = (): Promise<void> =>
-  new Promise((resolve) => setTimeout(resolve, 0));
+export const breathe = (): Promise<void> => pause(0);
+
+interface SliceOptions {
+  /** Called before each breath. */
+  onProgress?: OnProgress;
+  /** Asked after each breath. */
+  isWanted?: () => boolean;
+}
+
+/** Visits each item, with a breath after each slice of work. Says whether it reached the end. */
+export const inSlices = async <Item>(
+  items: readonly Item[],
+  visit: (item: Item, index: number) => void,
+  { onProgress, isWanted }: SliceOptions = {},
+): Promise<boolean> => {
+  let sliceEnd = performance.now() + SLICE_MS;
+  for (let at = 0; at < items.length; at += 1) {
+    if (at % STEPS_PER_LOOK === 0 && performance.now() > sliceEnd) {
+      onProgress?.(at / items.length);
+      await breathe();
+      if (isWanted?.() === false) return false;
+      sliceEnd = performance.now() + SLICE_MS;
+    }
+    visit(items[at], at);
+  }
+  return true;
+};
+
+/** Rejects if the answer has not come in time. */
+export const within = <Answer>(
+  milliseconds: number,
+  answer: Promise<Answer>,
+): Promise<Answer> =>
+  new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error('No answer came in time.')),
+      milliseconds,
+    );
+    void answer.then(resolve, reject).finally(() => clearTimeout(timer));
+  });

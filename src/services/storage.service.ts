@@ -9,6 +9,14 @@ export type Stored<T> =
   | { state: 'missing' }
   | { state: 'damaged'; text: string };
 
+/** Android reads a row through a window of 2 MiB, though it will write a larger one. */
+export const ROW_BYTES = 2_000_000;
+
+/** UTF-8 spends at most three bytes on a UTF-16 unit. */
+export const isWithinRow = (text: string): boolean =>
+  text.length * 3 <= ROW_BYTES ||
+  new TextEncoder().encode(text).length <= ROW_BYTES;
+
 export const encodeValue = (value: unknown): string =>
   JSON.stringify({ version: FORMAT_VERSION, value });
 
@@ -36,8 +44,13 @@ export const readValue = async <T>(
   schema: ZodType<T>,
 ): Promise<Stored<T>> => decodeValue(await AsyncStorage.getItem(key), schema);
 
+export const writeText = (key: string, text: string): Promise<void> =>
+  isWithinRow(text)
+    ? AsyncStorage.setItem(key, text)
+    : Promise.reject(new Error('The value would be too large to read back.'));
+
 export const writeValue = (key: string, value: unknown): Promise<void> =>
-  AsyncStorage.setItem(key, encodeValue(value));
+  writeText(key, encodeValue(value));
 
 export const listKeys = async (prefix: string): Promise<string[]> =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
@@ -65,12 +78,8 @@ export const inTurn = <T>(
   return result;
 };
 
-/** Removes every key but those named, after all writes under way. */
-export const eraseStorage = async (
-  except: readonly string[] = [],
-): Promise<void> => {
+/** Removes every key, after all writes under way. */
+export const eraseStorage = async (): Promise<void> => {
   await Promise.all(queues.values());
-  await removeKeys(
-    (await listKeys('earthshine:')).filter((key) => !except.includes(key)),
-  );
+  await removeKeys(await listKeys('earthshine:'));
 };

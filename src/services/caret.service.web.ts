@@ -1,0 +1,57 @@
+import type { TextInput } from 'react-native';
+
+import type * as native from './caret.service';
+
+/** Room for a quote above the caret, and for the toast below it. */
+const MARGIN = 96;
+
+const elementOf = (input: TextInput): HTMLTextAreaElement =>
+  input as unknown as HTMLTextAreaElement;
+
+export const readPlace: typeof native.readPlace = (input) => {
+  const { selectionStart, selectionEnd, scrollTop } = elementOf(input);
+  return {
+    selection: { start: selectionStart, end: selectionEnd },
+    scroll: scrollTop,
+  };
+};
+
+export const restorePlace: typeof native.restorePlace = (
+  input,
+  { selection, scroll },
+  takesFocus,
+) => {
+  const field = elementOf(input);
+  // In this order: focusing first scrolls a long text to its end.
+  field.setSelectionRange(
+    selection.start,
+    selection.end,
+    field.selectionDirection,
+  );
+  if (takesFocus) field.focus({ preventScroll: true });
+  field.scrollTop = scroll;
+};
+
+/** A textarea does not say where its caret is drawn, so a twin is given the text up to it. */
+const caretBottom = (field: HTMLTextAreaElement): number => {
+  const twin = document.createElement('textarea');
+  twin.className = field.className;
+  twin.style.cssText = `position:fixed;visibility:hidden;overflow:hidden;height:0;min-height:0;padding-bottom:0;width:${field.clientWidth}px`;
+  twin.value = field.value.slice(0, field.selectionEnd);
+  document.body.append(twin);
+  const bottom = twin.scrollHeight;
+  twin.remove();
+  return bottom;
+};
+
+export const showCaret: typeof native.showCaret = (input) => {
+  const field = elementOf(input);
+  const { scrollTop, scrollHeight, clientHeight } = field;
+  if (scrollHeight <= clientHeight) return;
+  const bottom = caretBottom(field);
+  const margin = Math.min(MARGIN, clientHeight / 2);
+  field.scrollTop = Math.min(
+    Math.max(scrollTop, bottom + margin - clientHeight),
+    bottom - margin,
+  );
+};

@@ -1,0 +1,13 @@
+import { getCalendars } from 'expo-localization';
+
+import type * as native from './locale.service';
+
+const { hour12 } = new Intl.DateTimeFormat(navigator.language, {
+  hour: 'numeric',
+}).resolvedOptions();
+
+export const usesHour12: typeof native.usesHour12 = () => hour12 === true;
+
+// A browser counts from Monday as 1, where a phone counts from Sunday.
+export const firstWeekday: typeof native.firstWeekday = () =>
+  (getCalendars()[0].firstWeekday ?? 1) % 7;

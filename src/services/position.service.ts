@@ -1,0 +1,35 @@
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+
+import { nearestCity } from '@/helpers/sky/cities';
+import type { Location } from '@/types/preferences';
+
+import { loadCities } from './cities.service';
+import { within } from './scheduler.service';
+
+const LONGEST_FIX = 15_000;
+
+/** About a kilometre, which moves a rise by seconds and keeps a backup from holding an address. */
+const coarse = (degrees: number): number => Number(degrees.toFixed(2));
+
+/** Null when the person does not allow it. Rejects when no fix comes. */
+export const findDevice = async (): Promise<Location | null> => {
+  const { status } = await requestForegroundPermissionsAsync();
+  if (status !== 'granted') return null;
+  const [{ coords }, cities, { default: zoneAt }] = await Promise.all([
+    within(LONGEST_FIX, getCurrentPositionAsync({ accuracy: Accuracy.Low })),
+    loadCities(),
+    import('@photostructure/tz-lookup'),
+  ]);
+  const { latitude, longitude } = coords;
+  return {
+    name: nearestCity(cities, latitude, longitude).name,
+    lat: coarse(latitude),
+    lon: coarse(longitude),
+    tz: zoneAt(latitude, longitude),
+    source: 'device',
+  };
+};

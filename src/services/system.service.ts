@@ -1,0 +1,17 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Linking, Platform } from 'react-native';
+
+/** Until the returned function is called. If the system declines, the work goes on all the same. */
+export const keepScreenOn = (): (() => void) => {
+  activateKeepAwakeAsync().catch(() => undefined);
+  return () => void deactivateKeepAwake().catch(() => undefined);
+};
+
+export const openSystemSettings = (): Promise<void> => Linking.openSettings();
+
+export const openStoreSubscriptions = (): Promise<void> =>
+  Linking.openURL(
+    Platform.OS === 'ios'
+      ? 'https://apps.apple.com/account/subscriptions'
+      : 'https://play.google.com/store/account/subscriptions',
+  );
