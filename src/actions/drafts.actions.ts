@@ -1,6 +1,13 @@
-import { readDrafts, removeDraft, writeDraft } from '@/services/drafts.service';
+import {
+  draftKey,
+  readDrafts,
+  removeDraft,
+  setAside,
+  writeDraft,
+} from '@/services/drafts.service';
 import { useDraftsStore } from '@/stores/drafts.store';
 import type { Draft } from '@/types/entry';
+import type { UnreadablePart } from '@/types/storage';
 
 export const loadDrafts = async (): Promise<void> => {
   useDraftsStore.setState({ status: 'loading' });
@@ -17,6 +24,22 @@ export const loadDrafts = async (): Promise<void> => {
   } catch {
     useDraftsStore.setState({ status: 'failed' });
   }
+};
+
+/** Says whether a draft of this id can be written without burying one that could not be read. */
+export const makeRoomForDraft = async (id: string): Promise<boolean> => {
+  const key = draftKey(id);
+  const obstacle = (): UnreadablePart | undefined => {
+    const { status, unreadable } = useDraftsStore.getState();
+    return status === 'failed'
+      ? { key, text: null }
+      : unreadable.find((part) => part.key === key);
+  };
+  const part = obstacle();
+  if (!part) return true;
+  if (part.text !== null) await setAside(key, part.text).catch(() => undefined);
+  await loadDrafts();
+  return !obstacle();
 };
 
 const markWritten = (id: string, written: boolean): void =>
@@ -40,11 +63,24 @@ export const keepDraft = async (draft: Draft): Promise<boolean> => {
   return written;
 };
 
-/** Rejects when the draft could not be removed. */
+/** Tries again to store the drafts that are only in memory. */
+export const retryUnwritten = async (): Promise<void> => {
+  const { drafts, unwritten } = useDraftsStore.getState();
+  await Promise.all(
+    drafts.filter(({ id }) => unwritten.includes(id)).map(keepDraft),
+  );
+};
+
+/** Rejects when the draft could not be removed. One that is kept again meanwhile stays. */
 export const dropDraft = async (id: string): Promise<void> => {
+  const dropped = useDraftsStore
+    .getState()
+    .drafts.find((draft) => draft.id === id);
   await removeDraft(id);
   useDraftsStore.setState(({ drafts }) => ({
-    drafts: drafts.filter((draft) => draft.id !== id),
+    drafts: drafts.filter(
+      (draft) => draft.id !== id || draft.updatedAt !== dropped?.updatedAt,
+    ),
   }));
   markWritten(id, true);
 };

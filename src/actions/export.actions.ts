@@ -1,9 +1,30 @@
+import Constants from 'expo-constants';
+
+import type { Exported, Format } from '@/helpers/backup/format';
+import { JSON_FORMAT } from '@/helpers/backup/json';
+import { MARKDOWN_FORMAT } from '@/helpers/backup/markdown';
+import { stampWithMoon } from '@/helpers/journal/entries';
+import { isIncomplete } from '@/helpers/journal/reading';
 import { phoneDay } from '@/helpers/time/wallTime';
+import { writeExport } from '@/services/backup.service';
 import { shareFile } from '@/services/files.service';
+import { usesHour12 } from '@/services/locale.service';
 import { useDraftsStore } from '@/stores/drafts.store';
 import { useJournalStore } from '@/stores/journal.store';
+import { usePreferencesStore } from '@/stores/preferences.store';
+import type { ExportKind } from '@/stores/transfer.store';
+import { useTransferStore } from '@/stores/transfer.store';
+import type { OnProgress } from '@/types/files';
 
+import { loadJournal } from './journal.actions';
+import { updatePreferences } from './preferences.actions';
 import { showToast } from './toast.actions';
+import {
+  dismissTransfer,
+  reasonFor,
+  report,
+  withProgress,
+} from './transfer.actions';
 
 /** Shares the stored text that could not be opened, exactly as it is. */
 export const exportDamagedText = async (): Promise<void> => {
@@ -18,5 +39,77 @@ export const exportDamagedText = async (): Promise<void> => {
     parts.forEach(({ key, text }) => write(`${key}\n${text}\n\n`)),
   ).catch(() =>
     showToast('The file could not be made. Free some space and try again.'),
+  );
+};
+
+const FILES: Record<ExportKind, { subject: string; format: Format }> = {
+  markdown: { subject: 'journal', format: MARKDOWN_FORMAT },
+  json: { subject: 'journal', format: JSON_FORMAT },
+  backup: { subject: 'backup', format: JSON_FORMAT },
+};
+
+const hasGaps = (): boolean =>
+  [useJournalStore, useDraftsStore].some((store) =>
+    isIncomplete(store.getState()),
+  );
+
+const gatherJournal = (): Exported => {
+  const { entries } = useJournalStore.getState();
+  const unfinished = useDraftsStore
+    .getState()
+    .drafts.filter((draft) => !entries.some(({ id }) => id === draft.id));
+  return {
+    rows: [
+      ...entries.map((entry) => ({ entry, isDraft: false })).reverse(),
+      ...unfinished.map((draft) => ({
+        entry: stampWithMoon(draft),
+        isDraft: true,
+      })),
+    ],
+    preferences: usePreferencesStore.getState(),
+    isIncomplete: hasGaps(),
+    appVersion: Constants.expoConfig?.version ?? null,
+    hour12: usesHour12(),
+    now: Date.now(),
+  };
+};
+
+const shareJournal = async (
+  kind: ExportKind,
+  onProgress: OnProgress,
+): Promise<void> => {
+  const { subject, format } = FILES[kind];
+  const exported = gatherJournal();
+  const mark = exported.isIncomplete ? '-incomplete' : '';
+  const name = `earthshine-${subject}-${phoneDay(exported.now)}${mark}.${format.extension}`;
+  const outcome = await shareFile(
+    { name, mimeType: format.mimeType },
+    (write) => writeExport(format, exported, write, onProgress),
+  );
+  if (format.restores && !exported.isIncomplete)
+    await updatePreferences(() => ({
+      lastBackupAt: new Date(exported.now).toISOString(),
+    }));
+  if (outcome === 'saved') showToast(`Saved as ${name}`);
+};
+
+export const exportJournal = (
+  kind: ExportKind,
+  evenIfIncomplete = false,
+): Promise<void> => {
+  dismissTransfer();
+  return withProgress('Preparing your journal', async (onProgress) => {
+    if (hasGaps()) await loadJournal();
+    if (hasGaps() && !evenIfIncomplete)
+      useTransferStore.setState({ heldBack: kind });
+    else await shareJournal(kind, onProgress);
+  }).catch((error) =>
+    report(
+      'No file was made',
+      reasonFor(
+        error,
+        'The file could not be written. Free some space and try again.',
+      ),
+    ),
   );
 };

@@ -1,5 +1,5 @@
 import { readsTheSame } from '@/helpers/journal/drafts';
-import { withEntry } from '@/helpers/journal/order';
+import { withEntry, withoutEntry } from '@/helpers/journal/order';
 import {
   readJournal,
   removeEntry,
@@ -51,7 +51,7 @@ export const loadJournal = async (): Promise<void> => {
 export const saveEntry = async (entry: Entry): Promise<void> => {
   await writeEntry(entry);
   useJournalStore.setState(({ entries }) => ({
-    entries: withEntry(entries, entry),
+    entries: withEntry(withoutEntry(entries, entry.id), entry),
   }));
 };
 
@@ -59,7 +59,7 @@ export const saveEntry = async (entry: Entry): Promise<void> => {
 export const deleteEntry = async (id: string): Promise<void> => {
   await removeEntry(id);
   useJournalStore.setState(({ entries }) => ({
-    entries: entries.filter((entry) => entry.id !== id),
+    entries: withoutEntry(entries, id),
   }));
   // A draft that will not go stays in the Journal, where it can be discarded.
   await dropDraft(id).catch(() => undefined);

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import { useSubscriptionStore } from '@/stores/subscription.store';
+
 /** A route carries ids, never text. */
 export type EditorRequest = {
   /** A draft or a saved entry. Without it, the draft that Write resumes or a fresh page. */
@@ -15,6 +17,10 @@ export const openEditor = (params: EditorRequest = {}): void =>
 export const openEntry = (id: string): void =>
   router.navigate({ pathname: '/entry/[id]', params: { id } });
 
-/** Back, or Home when a link opened this screen with nothing under it. */
+/** Home, or whatever stands before it. */
+export const firstRoute = (): '/' | '/paywall' =>
+  useSubscriptionStore.getState().hasAccess ? '/' : '/paywall';
+
+/** Back, or to the first screen when a link opened this one with nothing under it. */
 export const goBack = (): void =>
-  router.canGoBack() ? router.back() : router.replace('/');
+  router.canGoBack() ? router.back() : router.replace(firstRoute());

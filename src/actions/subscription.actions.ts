@@ -1,1 +1,105 @@
-export const loadEntitlement = (): Promise<void> => Promise.resolve();
+import { isHonoured } from '@/helpers/subscription/access';
+import { edition } from '@/services/edition';
+import {
+  cacheEntitlement,
+  readCachedEntitlement,
+} from '@/services/entitlement.service';
+import { within } from '@/services/scheduler.service';
+import { openStoreSubscriptions } from '@/services/system.service';
+import { useSubscriptionStore } from '@/stores/subscription.store';
+import type { Entitlement, Plan } from '@/types/subscription';
+
+import { flushDraft } from './autosave.actions';
+import { finishWord } from './place.actions';
+import { showToast } from './toast.actions';
+
+const STORE_PATIENCE = 8000;
+const UNREACHABLE =
+  'The store could not be reached. Check your connection and try again.';
+
+const { getState, setState } = useSubscriptionStore;
+
+const apply = async (entitlement: Entitlement | null): Promise<void> => {
+  const hasAccess = isHonoured(entitlement, Date.now());
+  if (!hasAccess) await finishWord().then(flushDraft);
+  setState({ entitlement, hasAccess });
+};
+
+const accept = async (answer: Entitlement | null): Promise<void> => {
+  // An answer that cannot be cached still holds until the app closes, and is asked for again.
+  await cacheEntitlement(answer, Date.now()).catch(() => undefined);
+  await apply(answer);
+};
+
+export const loadEntitlement = async (): Promise<void> =>
+  apply(await readCachedEntitlement());
+
+/** Asks the store. If it is slow or out of reach, the last answer decides. */
+export const refreshEntitlement = async (): Promise<void> => {
+  const before = getState().entitlement;
+  const answer = await within(
+    STORE_PATIENCE,
+    edition.billing.getEntitlement(),
+  ).catch(() => before);
+  // A purchase that went through meanwhile is the later word.
+  if (getState().entitlement === before) await accept(answer);
+};
+
+/** Asks the store once the last answer has run out while the app stayed open. */
+export const checkExpiry = async (): Promise<void> => {
+  const { hasAccess, entitlement } = getState();
+  if (hasAccess && !isHonoured(entitlement, Date.now()))
+    await refreshEntitlement();
+};
+
+export const loadOfferings = async (): Promise<void> => {
+  setState({ status: 'loading', problem: null });
+  const offerings = await within(
+    STORE_PATIENCE,
+    edition.billing.getOfferings(),
+  ).catch(() => []);
+  setState({ offerings, status: offerings.length ? 'ready' : 'failed' });
+};
+
+/** Runs one request of the person's at a time. It gives what went wrong, if anything. */
+const request = async (task: () => Promise<string | null>): Promise<void> => {
+  if (getState().isBusy) return;
+  setState({ isBusy: true, problem: null });
+  setState({ problem: await task(), isBusy: false });
+};
+
+// No time limit, since the person is in the store's own dialog.
+export const purchase = (plan: Plan): Promise<void> =>
+  request(async () => {
+    try {
+      const bought = await edition.billing.purchase(plan);
+      if (!bought) return null;
+      await accept(bought);
+      return bought.active
+        ? null
+        : 'The store has not confirmed the purchase yet.';
+    } catch (error) {
+      return (error instanceof Error && error.message) || UNREACHABLE;
+    }
+  });
+
+export const restorePurchases = (): Promise<void> =>
+  request(async () => {
+    try {
+      const found = await within(STORE_PATIENCE, edition.billing.restore());
+      if (!isHonoured(found, Date.now()))
+        return 'No active subscription was found for this store account.';
+      await accept(found);
+      showToast('Subscription restored');
+      return null;
+    } catch {
+      return UNREACHABLE;
+    }
+  });
+
+export const manageSubscription = (): Promise<void> =>
+  openStoreSubscriptions().catch(() =>
+    showToast(
+      'Open Subscriptions in the App Store or Google Play to manage it.',
+    ),
+  );

@@ -11,6 +11,10 @@ export const hideToast = (): void => {
   useToastStore.setState({ toast: null });
 };
 
+export const withdrawUndo = (): void => {
+  if (useToastStore.getState().toast?.onUndo) hideToast();
+};
+
 export const showToast = (message: string, onUndo?: () => void): void => {
   clearTimeout(timer);
   shown += 1;

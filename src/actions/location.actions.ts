@@ -1,0 +1,26 @@
+import type { City } from '@/helpers/sky/cities';
+import { findDevice } from '@/services/position.service';
+import { usePreferencesStore } from '@/stores/preferences.store';
+
+import { updateSettings } from './preferences.actions';
+
+export const chooseCity = ({ name, lat, lon, tz }: City): Promise<boolean> =>
+  updateSettings({ location: { name, lat, lon, tz, source: 'manual' } });
+
+const savedName = (): string | undefined =>
+  usePreferencesStore.getState().settings.location?.name;
+
+/** Saves the device's position, or gives the reason why it could not. */
+export const locateDevice = async (): Promise<string | null> => {
+  const before = savedName();
+  try {
+    const location = await findDevice();
+    if (!location)
+      return 'Earthshine is not allowed to use your location. Search for a city instead.';
+    // A city chosen while the fix was on its way stays.
+    if (savedName() === before) await updateSettings({ location });
+    return null;
+  } catch {
+    return 'Your position could not be found. Search for a city instead.';
+  }
+};

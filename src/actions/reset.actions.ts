@@ -1,0 +1,50 @@
+import type { StoreApi } from 'zustand';
+
+import { edition } from '@/services/edition';
+import { removeExportedFiles } from '@/services/files.service';
+import { erasePin } from '@/services/pin.service';
+import { eraseStorage } from '@/services/storage.service';
+import { useAnswersStore } from '@/stores/answers.store';
+import { useDraftsStore } from '@/stores/drafts.store';
+import { useJournalStore } from '@/stores/journal.store';
+import { useLockStore } from '@/stores/lock.store';
+import { usePreferencesStore } from '@/stores/preferences.store';
+import { useSearchStore } from '@/stores/search.store';
+import { useTransferStore } from '@/stores/transfer.store';
+import { hasLoaded, until } from '@/stores/until';
+
+import { abandonPage } from './editor.actions';
+import { loadJournal } from './journal.actions';
+import { launch } from './launch.actions';
+import { loadPreferences } from './preferences.actions';
+
+const clear = <State>(store: StoreApi<State>): void =>
+  store.setState(store.getInitialState());
+
+/** Erases everything, the PIN last, and starts again. Says whether it got to the end. */
+export const resetApp = async (): Promise<boolean> => {
+  // Whatever is under way would write the journal back.
+  await until(useTransferStore, ({ work }) => !work);
+  await until(useJournalStore, hasLoaded);
+  abandonPage();
+  useLockStore.setState({ hasOpened: false });
+  useDraftsStore.setState({ drafts: [], unwritten: [] });
+  clear(usePreferencesStore);
+  try {
+    await removeExportedFiles();
+    await eraseStorage();
+    await edition.notifier.cancelAll();
+    await erasePin();
+  } catch {
+    // What is left is still behind the PIN, and opens if it is remembered.
+    await Promise.allSettled([loadPreferences(), loadJournal()]);
+    return false;
+  }
+  clear(useJournalStore);
+  clear(useSearchStore);
+  clear(useAnswersStore);
+  clear(useTransferStore);
+  await launch();
+  await loadJournal();
+  return true;
+};

@@ -1,0 +1,55 @@
+import { hasFilters, matches, remainderOf } from '@/helpers/journal/search';
+import { searchTerms } from '@/helpers/text/fold';
+import { inSlices } from '@/services/scheduler.service';
+import { useJournalStore } from '@/stores/journal.store';
+import { useSearchStore } from '@/stores/search.store';
+import type { Entry } from '@/types/entry';
+import type { Filters } from '@/types/search';
+import { NO_FILTERS } from '@/types/search';
+
+const { getState, setState } = useSearchStore;
+
+let latestRun = 0;
+
+/** Finds what the query and filters ask for. A new question shows its first results early. */
+export const runSearch = async (isNewQuestion = false): Promise<void> => {
+  const run = (latestRun += 1);
+  const { query, filters, found } = getState();
+  const search = { terms: searchTerms(query), filters };
+  if (!search.terms.length && !hasFilters(filters))
+    return setState({ found: null });
+
+  const among = useJournalStore.getState().entries;
+  const remainder = found?.among === among && remainderOf(search, found);
+  const entries: Entry[] = [];
+  let shown = isNewQuestion ? 0 : Infinity;
+  const isComplete = await inSlices(
+    remainder ? found.entries : among,
+    (entry) => matches(entry, remainder || search) && entries.push(entry),
+    {
+      isWanted: () => run === latestRun,
+      onProgress: () => {
+        if (entries.length <= shown * 4) return;
+        shown = entries.length;
+        setState({ found: { ...search, entries: [...entries], among: null } });
+      },
+    },
+  );
+  if (isComplete && run === latestRun)
+    setState({ found: { ...search, entries, among } });
+};
+
+export const changeQuery = (query: string): Promise<void> => {
+  setState({ query });
+  return runSearch(true);
+};
+
+export const changeFilters = (change: Partial<Filters>): Promise<void> => {
+  setState(({ filters }) => ({ filters: { ...filters, ...change } }));
+  return runSearch(true);
+};
+
+export const clearSearch = (): Promise<void> => {
+  setState({ filters: NO_FILTERS });
+  return changeQuery('');
+};
