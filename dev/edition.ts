@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import type { Edition } from '@/services/edition';
 import { systemNotifier } from '@/services/notifier.service';
 
+import { PreviewSettings } from './PreviewSettings';
 import { recorder } from './recorder';
 import { standInStore } from './standInStore';
 
@@ -10,5 +11,5 @@ import { standInStore } from './standInStore';
 export const edition: Edition = {
   billing: standInStore,
   notifier: Platform.OS === 'web' ? recorder : systemNotifier,
-  ExtraSettings: null,
+  ExtraSettings: PreviewSettings,
 };

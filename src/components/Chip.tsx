@@ -15,7 +15,7 @@ interface ChipProps {
   icon?: IconName;
   chosen?: boolean;
   disabled?: boolean;
-  role?: 'button' | 'checkbox' | 'radio';
+  role?: 'button' | 'checkbox' | 'radio' | 'switch';
   /** Without it the chip is only a tag. */
   onPress?: () => void;
 }

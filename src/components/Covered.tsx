@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { CoverContext, useIsCovered } from '@/hooks/useIsCovered';
+
 interface CoveredProps {
   when: boolean;
   children: ReactNode;
@@ -15,6 +17,6 @@ export const Covered = ({ when, children }: CoveredProps): ReactElement => (
     className="flex-1"
     {...{ inert: when }}
   >
-    {children}
+    <CoverContext value={useIsCovered() || when}>{children}</CoverContext>
   </View>
 );

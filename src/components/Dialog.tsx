@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useBack } from '@/hooks/useBack';
 import { useDialogFocus } from '@/hooks/useDialogFocus';
 
 import { AppText } from './AppText';
@@ -8,6 +9,7 @@ import { Backdrop } from './Backdrop';
 import type { ButtonProps } from './Button';
 import { Button } from './Button';
 import { Column } from './Column';
+import { Heading } from './Heading';
 import { Overlay } from './Overlay';
 import { SafeFrame } from './SafeFrame';
 
@@ -18,8 +20,6 @@ interface DialogProps {
   actions: ButtonProps[];
   /** Back, Escape or a tap beside the dialog. */
   onClose: () => void;
-  /** Where focus goes afterwards, when not to the control that opened the dialog. */
-  returnFocus?: () => void;
   children?: ReactNode;
 }
 
@@ -28,10 +28,10 @@ const DialogPanel = ({
   message,
   actions,
   onClose,
-  returnFocus,
   children,
 }: DialogProps): ReactElement => {
-  const panel = useDialogFocus(returnFocus);
+  const panel = useDialogFocus();
+  useBack(onClose);
   return (
     <View className="flex-1 bg-black/70">
       <SafeFrame>
@@ -47,9 +47,7 @@ const DialogPanel = ({
             className="w-full max-w-dialog shrink rounded-2xl border border-line bg-panel web:outline-none"
           >
             <Column className="gap-3 p-5">
-              <AppText role="heading" aria-level={2} variant="title">
-                {title}
-              </AppText>
+              <Heading variant="title">{title}</Heading>
               {message ? <AppText tone="soft">{message}</AppText> : null}
               {children}
               <View className="mt-2 flex-row flex-wrap gap-2">
@@ -67,7 +65,7 @@ const DialogPanel = ({
 
 /** A question over the current screen, open for as long as it is mounted. */
 export const Dialog = (props: DialogProps): ReactElement => (
-  <Overlay onBack={props.onClose}>
+  <Overlay>
     <DialogPanel {...props} />
   </Overlay>
 );

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 interface DotProps {
-  /** Null draws a hollow ring. */
-  color: string | null;
+  color: string;
 }
 
 export const Dot = ({ color }: DotProps): ReactElement => (
   <View
-    className={`h-2.5 w-2.5 rounded-full ${color ? '' : 'border border-muted'}`}
-    style={color ? { backgroundColor: color } : undefined}
+    className="h-2.5 w-2.5 rounded-full"
+    style={{ backgroundColor: color }}
   />
 );

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
+import { Heading } from './Heading';
 import { Moon } from './moon/Moon';
 
 interface EmptyStateProps {
@@ -18,14 +19,9 @@ export const EmptyState = ({
 }: EmptyStateProps): ReactElement => (
   <View className="grow items-center justify-center gap-3 px-6 py-10">
     <Moon phaseAngle={50} size={72} />
-    <AppText
-      role="heading"
-      aria-level={2}
-      variant="title"
-      className="text-center"
-    >
+    <Heading variant="title" className="text-center">
       {title}
-    </AppText>
+    </Heading>
     <AppText
       variant="small"
       tone="muted"

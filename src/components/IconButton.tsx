@@ -7,6 +7,7 @@ import { Touch } from './Touch';
 interface IconButtonProps {
   icon: IconName;
   label: string;
+  size?: number;
   onPress: () => void;
   disabled?: boolean;
 }
@@ -14,6 +15,7 @@ interface IconButtonProps {
 export const IconButton = ({
   icon,
   label,
+  size = 24,
   onPress,
   disabled,
 }: IconButtonProps): ReactElement => (
@@ -23,6 +25,6 @@ export const IconButton = ({
     onPress={() => onPress()}
     className="w-11 items-center justify-center rounded-lg"
   >
-    <Icon name={icon} size={24} />
+    <Icon name={icon} size={size} />
   </Touch>
 );

@@ -8,14 +8,23 @@ import { ScreenHeader } from './ScreenHeader';
 interface PageProps {
   title: string;
   onBack?: () => void;
+  /** At the right of the header. */
+  control?: ReactNode;
   children: ReactNode;
 }
 
 /** A scrolling screen outside the tabs. */
-export const Page = ({ title, onBack, children }: PageProps): ReactElement => (
+export const Page = ({
+  title,
+  onBack,
+  control,
+  children,
+}: PageProps): ReactElement => (
   <SafeFrame>
     <View className="w-full max-w-page self-center">
-      <ScreenHeader title={title} onBack={onBack} />
+      <ScreenHeader title={title} onBack={onBack}>
+        {control}
+      </ScreenHeader>
     </View>
     <Column>{children}</Column>
   </SafeFrame>

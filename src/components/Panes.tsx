@@ -1,23 +1,43 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useFirstPaneWidth } from '@/hooks/useFirstPaneWidth';
 import { useIsWide } from '@/hooks/useIsWide';
+
+import { Heading } from './Heading';
+import { Sheet } from './Sheet';
+import type { SheetProps } from './SheetPanel';
 
 interface PanesProps {
   children: ReactNode;
-  /** Shown only on wide screens. */
-  second: ReactNode;
+  /** A list that fills the second pane, or opens as a sheet on a phone. */
+  detail?: SheetProps | null;
+  /** What the second pane shows otherwise. */
+  second?: ReactNode;
 }
 
 /** The first pane keeps its place in the tree, and so its state, as the width changes. */
-export const Panes = ({ children, second }: PanesProps): ReactElement => {
+export const Panes = ({
+  children,
+  detail,
+  second,
+}: PanesProps): ReactElement => {
   const isWide = useIsWide();
+  const width = useFirstPaneWidth();
   return (
     <View className="flex-1 flex-row">
-      <View className={isWide ? 'w-[54%] max-w-[420px]' : 'flex-1'}>
-        {children}
-      </View>
-      {isWide && <View className="flex-1 border-l border-line">{second}</View>}
+      <View style={isWide ? { width } : { flex: 1 }}>{children}</View>
+      {isWide && (
+        <View className="flex-1 border-l border-line">
+          {detail && (
+            <Heading variant="title" className="px-4 py-3.5">
+              {detail.title}
+            </Heading>
+          )}
+          {detail ? detail.children : second}
+        </View>
+      )}
+      {!isWide && detail && <Sheet tall {...detail} />}
     </View>
   );
 };

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
+import { Heading } from './Heading';
 
 interface SectionProps {
   title: string;
@@ -16,9 +17,9 @@ export const Section = ({
   children,
 }: SectionProps): ReactElement => (
   <View className="gap-2">
-    <AppText role="heading" aria-level={2} variant="small" tone="muted">
+    <Heading variant="small" tone="muted">
       {title}
-    </AppText>
+    </Heading>
     <View className="gap-1 rounded-lg bg-panel px-4 py-2">{children}</View>
     {note ? (
       <AppText variant="caption" tone="muted">

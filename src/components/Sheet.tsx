@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
 
+import { useIsOnOpenTab } from '@/hooks/useIsOnOpenTab';
+
 import { Overlay } from './Overlay';
 import type { SheetProps } from './SheetPanel';
 import { SheetPanel } from './SheetPanel';
 
 /** A sheet over the current screen, open for as long as it is mounted. */
-export const Sheet = (props: SheetProps): ReactElement => (
-  <Overlay onBack={props.onClose}>
-    <SheetPanel {...props} />
-  </Overlay>
-);
+export const Sheet = (props: SheetProps): ReactElement | null =>
+  // Folding a tablet turns a pane into a sheet, also in a tab that is out of sight.
+  useIsOnOpenTab() ? (
+    <Overlay>
+      <SheetPanel {...props} />
+    </Overlay>
+  ) : null;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { PanGesture } from 'react-native-gesture-handler';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { AppText } from './AppText';
+import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 
 interface SheetHeaderProps {
@@ -30,14 +30,9 @@ export const SheetHeader = ({
         className={`flex-row items-center justify-end pl-4 pr-2 ${title ? 'pb-1 pt-3' : ''}`}
       >
         {title ? (
-          <AppText
-            role="heading"
-            aria-level={2}
-            variant="title"
-            className="flex-1"
-          >
+          <Heading variant="title" className="flex-1">
             {title}
-          </AppText>
+          </Heading>
         ) : null}
         <IconButton icon="close" label={closeLabel} onPress={onClose} />
       </View>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBack } from '@/hooks/useBack';
 import { useDialogFocus } from '@/hooks/useDialogFocus';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useSwipeDown } from '@/hooks/useSwipeDown';
@@ -19,8 +20,6 @@ export interface SheetProps {
   /** A fixed height, which a virtualised list needs. Otherwise the sheet fits its content. */
   tall?: boolean;
   onClose: () => void;
-  /** Where focus goes afterwards, when not to the control that opened the sheet. */
-  returnFocus?: () => void;
   /** A Column or a list. */
   children: ReactNode;
 }
@@ -32,13 +31,13 @@ export const SheetPanel = ({
   closeLabel = 'Close',
   tall,
   onClose,
-  returnFocus,
   children,
 }: SheetProps): ReactElement => {
   const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
-  const panel = useDialogFocus(returnFocus);
+  const panel = useDialogFocus();
   const { swipe, dragStyle } = useSwipeDown(!isWide, onClose);
+  useBack(onClose);
   return (
     <View className="flex-1 bg-black/60">
       <SafeFrame toBottomEdge={!isWide}>

@@ -49,12 +49,7 @@ export const TabBar = ({
             className={`items-center justify-center gap-0.5 ${isRail ? 'h-20 w-20 shrink' : 'flex-1 py-2.5'}`}
           >
             <Icon name={icon} size={isRail ? 28 : 24} tone={tone} />
-            <AppText
-              variant="caption"
-              tone={tone}
-              maxFontSizeMultiplier={1.4}
-              className="web:text-[length:min(0.75rem,17px)] web:leading-snug"
-            >
+            <AppText variant="caption" tone={tone} isCapped>
               {label}
             </AppText>
           </Touch>

@@ -2,11 +2,14 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { interceptBack } from '@/services/back.service';
 
-/** While active, Back and Escape call `onBack` in place of leaving the screen. */
-export const useBack = (active: boolean, onBack: () => void): void => {
+import { useIsCovered } from './useIsCovered';
+
+/** While the caller is on top, Back and Escape call `onBack` in place of leaving the screen. */
+export const useBack = (onBack: () => void): void => {
+  const isCovered = useIsCovered();
   const handle = useEffectEvent(onBack);
   useEffect(
-    () => (active ? interceptBack(() => handle()) : undefined),
-    [active],
+    () => (isCovered ? undefined : interceptBack(() => handle())),
+    [isCovered],
   );
 };

@@ -1,21 +1,19 @@
 import type { RefObject } from 'react';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { View } from 'react-native';
 
 import { focusPanel, rememberFocus } from '@/services/focus.service';
 
-/** Moves focus to a panel as it opens. As it closes, focus goes back, or to `returnFocus`. */
-export const useDialogFocus = (
-  returnFocus?: () => void,
-): RefObject<View | null> => {
+/** Moves focus to a panel as it opens, and back as it closes unless something else has taken it. */
+export const useDialogFocus = (isModal = true): RefObject<View | null> => {
   const panel = useRef<View>(null);
   const [focusOpener] = useState(rememberFocus);
-  const onClosed = useEffectEvent(returnFocus ?? focusOpener);
 
   useEffect(() => {
+    if (!isModal) return undefined;
     focusPanel(panel.current);
-    return () => onClosed();
-  }, []);
+    return focusOpener;
+  }, [isModal, focusOpener]);
 
   return panel;
 };

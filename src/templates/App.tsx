@@ -8,10 +8,9 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { loadJournal } from '@/actions/journal.actions';
 import { launch } from '@/actions/launch.actions';
+import { startUpkeep } from '@/actions/upkeep.actions';
 import { SouthernSky } from '@/components/moon/hemisphere';
-import { breathe } from '@/services/scheduler.service';
 import { useLaunchStore } from '@/stores/launch.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
 import { colors } from '@/theme/colors';
@@ -39,7 +38,7 @@ export const App = (): ReactElement => {
 
   useEffect(() => {
     if (status !== 'loading') SplashScreen.hide();
-    if (status === 'ready') void breathe().then(loadJournal);
+    return status === 'ready' ? startUpkeep() : undefined;
   }, [status]);
 
   return (

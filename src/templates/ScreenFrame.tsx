@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Covered } from '@/components/Covered';
 import { OverlayHost } from '@/components/Overlay';
 
 import { ToastOutlet } from './ToastOutlet';
@@ -22,14 +22,14 @@ export const ScreenFrame = ({
   const isFocused = useIsFocused();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View className="flex-1">
-      <OverlayHost isActive={isFocused}>{children}</OverlayHost>
+    <Covered when={!isFocused}>
+      <OverlayHost>{children}</OverlayHost>
       {/* The Editor has an outlet of its own, which rides above the keyboard. */}
       {route !== 'editor' && (
         <ToastOutlet
           bottom={bottom + (route === '(tabs)' ? ABOVE_TABS_AND_WRITE : 80)}
         />
       )}
-    </View>
+    </Covered>
   );
 };

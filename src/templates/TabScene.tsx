@@ -2,6 +2,8 @@ import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { OpenTabContext } from '@/hooks/useIsOnOpenTab';
+
 interface TabSceneProps {
   routeKey: string;
   children: ReactNode;
@@ -17,7 +19,7 @@ export const TabScene = ({
   );
   return (
     <View className={`flex-1 ${isOpen ? '' : 'web:invisible'}`}>
-      {children}
+      <OpenTabContext value={isOpen}>{children}</OpenTabContext>
     </View>
   );
 };

@@ -9,8 +9,8 @@ import { useToastStore } from '@/stores/toast.store';
 const styles = StyleSheet.create({ outlet: { pointerEvents: 'box-none' } });
 
 interface ToastOutletProps {
-  /** Distance from the parent's bottom edge. */
-  bottom: number;
+  /** How far above the parent's bottom edge it floats. Without it, it takes a row and hides nothing. */
+  bottom?: number;
 }
 
 /** Stays mounted while empty, since browsers read out only a status that changes. */
@@ -20,7 +20,7 @@ export const ToastOutlet = ({ bottom }: ToastOutletProps): ReactElement => {
   return (
     <View
       role="status"
-      className="absolute inset-x-4 items-center"
+      className={`items-center px-4 ${bottom ? 'absolute inset-x-0' : ''} ${toast ? 'pb-2' : ''}`}
       style={[styles.outlet, { bottom }]}
     >
       {toast && (

@@ -1,5 +1,79 @@
 import type { ReactElement } from 'react';
+import { useState } from 'react';
+import { View } from 'react-native';
 
+import { Button } from '@/components/Button';
+import { Stepper } from '@/components/calendar/Stepper';
+import { YearList } from '@/components/calendar/YearList';
+import { Column } from '@/components/Column';
+import { Panes } from '@/components/Panes';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { Segments } from '@/components/Segments';
+import { formatDay } from '@/helpers/time/format';
+import { monthOf, phoneDay } from '@/helpers/time/wallTime';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useNow } from '@/hooks/useNow';
 
-export const Calendar = (): ReactElement => <ScreenHeader title="Calendar" />;
+import { DayView } from './DayView';
+import { MonthGrid } from './MonthGrid';
+
+const UNITS = ['Month', 'Year'] as const;
+
+export const Calendar = (): ReactElement => {
+  const isWide = useIsWide();
+  const today = phoneDay(useNow());
+  const [unit, setUnit] = useState<(typeof UNITS)[number]>('Month');
+  // Null follows today.
+  const [chosenMonth, setMonth] = useState<string | null>(null);
+  const [chosenDay, setDay] = useState<string | null>(null);
+  const month = chosenMonth ?? monthOf(today);
+  const day = chosenDay ?? (isWide ? today : null);
+
+  const openMonth = (next: string | null): void => {
+    setMonth(next);
+    setUnit('Month');
+  };
+  const goToToday = (): void => {
+    openMonth(null);
+    setDay(null);
+  };
+
+  return (
+    <Panes
+      detail={
+        day
+          ? {
+              title: formatDay(day, 'dddd D MMMM YYYY'),
+              onClose: () => setDay(null),
+              children: <DayView day={day} />,
+            }
+          : null
+      }
+    >
+      <ScreenHeader title="Calendar">
+        <Button
+          kind="link"
+          label="Today"
+          className="px-2"
+          onPress={goToToday}
+        />
+      </ScreenHeader>
+      <View className="px-4">
+        <Segments names={UNITS} chosen={unit} onChoose={setUnit} />
+      </View>
+      <Stepper unit={unit} month={month} onChange={setMonth} />
+      <Column key={unit} className="px-1.5 pb-6">
+        {unit === 'Month' ? (
+          <MonthGrid
+            month={month}
+            today={today}
+            selectedDay={day}
+            onOpen={setDay}
+          />
+        ) : (
+          <YearList year={month.slice(0, 4)} onOpen={openMonth} />
+        )}
+      </Column>
+    </Panes>
+  );
+};

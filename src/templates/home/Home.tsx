@@ -1,36 +1,63 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { openEditor } from '@/actions/navigation.actions';
-import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Column';
-import { IconButton } from '@/components/IconButton';
-import { Moon } from '@/components/moon/Moon';
+import { Panes } from '@/components/Panes';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { TodaysMoon } from '@/components/sky/TodaysMoon';
 import { WriteButton } from '@/components/WriteButton';
-import { lunarDetailsAt, phaseLabel } from '@/helpers/sky/moon';
+import { lunarDetailsAt } from '@/helpers/sky/moon';
 import { formatDay } from '@/helpers/time/format';
 import { phoneDay } from '@/helpers/time/wallTime';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useLocation } from '@/hooks/useLocation';
 import { useNow } from '@/hooks/useNow';
+import { JournalNotice } from '@/templates/journal/JournalNotice';
+import { SettingsButton } from '@/templates/settings/SettingsButton';
+import { RiseAndSet } from '@/templates/sky/RiseAndSet';
+
+import { ComingUp } from './ComingUp';
+import { SignCard } from './SignCard';
 
 export const Home = (): ReactElement => {
   const now = useNow();
-  const { phaseAngle, phaseName } = lunarDetailsAt(now);
+  const isWide = useIsWide();
+  const location = useLocation();
+  const today = phoneDay(now);
+  const moon = lunarDetailsAt(now);
+
+  const restOfDay = (
+    <>
+      <SignCard moonSign={moon.moonSign} day={today} />
+      <RiseAndSet />
+      <ComingUp now={now} />
+    </>
+  );
+
   return (
-    <View className="flex-1">
-      <ScreenHeader title={formatDay(phoneDay(now), 'dddd D MMMM')}>
-        <IconButton
-          icon="cog-outline"
-          label="Settings"
-          onPress={() => router.navigate('/settings')}
-        />
-      </ScreenHeader>
-      <Column className="items-center gap-4 px-4 pb-24">
-        <Moon phaseAngle={phaseAngle} size={168} />
-        <AppText variant="title">{phaseLabel(phaseName)}</AppText>
-      </Column>
+    <>
+      <Panes
+        second={
+          <Column className="justify-center gap-5 px-5 pb-24 pt-6">
+            {restOfDay}
+          </Column>
+        }
+      >
+        <ScreenHeader
+          title={formatDay(today, 'dddd D MMMM')}
+          subtitle={location?.name}
+        >
+          <SettingsButton />
+        </ScreenHeader>
+        <Column
+          className={`gap-3 px-4 pb-24 pt-1 ${isWide ? 'justify-center' : ''}`}
+        >
+          <JournalNotice />
+          <TodaysMoon moon={moon} now={now} size={isWide ? 240 : 168} />
+          {!isWide && restOfDay}
+        </Column>
+      </Panes>
       <WriteButton onPress={openEditor} />
-    </View>
+    </>
   );
 };

@@ -1,5 +1,42 @@
 import type { ReactElement } from 'react';
+import { useState } from 'react';
+import { View } from 'react-native';
 
+import { openEntry } from '@/actions/navigation.actions';
+import { PaneHint } from '@/components/PaneHint';
+import { Panes } from '@/components/Panes';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useEntry } from '@/hooks/useEntry';
+import { useIsWide } from '@/hooks/useIsWide';
 
-export const Journal = (): ReactElement => <ScreenHeader title="Journal" />;
+import { EntryView } from './EntryView';
+import { FilterChips } from './FilterChips';
+import { JournalList } from './JournalList';
+import { SearchBox } from './SearchBox';
+
+export const Journal = (): ReactElement => {
+  const isWide = useIsWide();
+  const [selectedId, select] = useState<string | null>(null);
+  const selected = useEntry(selectedId);
+  return (
+    <Panes
+      second={
+        selected ? (
+          <EntryView isPane entry={selected} onOpen={select} />
+        ) : (
+          <PaneHint text="Entries open here, beside their Moon." />
+        )
+      }
+    >
+      <ScreenHeader title="Journal" />
+      <View className="gap-1 px-4 pb-1">
+        <SearchBox />
+        <FilterChips />
+      </View>
+      <JournalList
+        selectedId={isWide ? selectedId : null}
+        onOpen={isWide ? select : openEntry}
+      />
+    </Panes>
+  );
+};

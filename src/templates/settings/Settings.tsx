@@ -1,18 +1,52 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { goBack } from '@/actions/navigation.actions';
+import { catchUp } from '@/actions/upkeep.actions';
 import { Page } from '@/components/Page';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { edition } from '@/services/edition';
+import { useSubscriptionStore } from '@/stores/subscription.store';
 
 import { BackupSection } from './BackupSection';
+import { DailyReminder } from './DailyReminder';
 import { LocationSection } from './LocationSection';
 import { LockSection } from './LockSection';
 import { SignsSection } from './SignsSection';
+import { SkyAlertsSection } from './SkyAlertsSection';
+import { SubscriptionSection } from './SubscriptionSection';
 
-export const Settings = (): ReactElement => (
-  <Page title="Settings" onBack={goBack}>
-    <LocationSection />
-    <SignsSection />
-    <LockSection />
-    <BackupSection />
-  </Page>
-);
+const CREDITS = `Earthshine ${Constants.expoConfig?.version}. The sky is computed with Astronomy Engine. Cities: GeoNames, CC BY 4.0. Meteor showers: the International Meteor Organization. Eclipse kinds: Eclipse Predictions by Fred Espenak and Jean Meeus (NASA’s GSFC).`;
+
+export const Settings = (): ReactElement => {
+  const hasAccess = useSubscriptionStore((state) => state.hasAccess);
+  const { ExtraSettings } = edition;
+  return (
+    <Page title="Settings" onBack={goBack}>
+      {hasAccess && (
+        <>
+          <LocationSection />
+          <SignsSection />
+          <SkyAlertsSection>
+            <DailyReminder />
+          </SkyAlertsSection>
+          <LockSection />
+        </>
+      )}
+      <BackupSection />
+      <SubscriptionSection />
+      {hasAccess && (
+        <Section title="About" note={CREDITS}>
+          <Row
+            icon="book-open-outline"
+            label="Getting started guide"
+            onPress={() => router.navigate('/guide')}
+          />
+        </Section>
+      )}
+      {ExtraSettings && <ExtraSettings onChange={catchUp} />}
+    </Page>
+  );
+};

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+
+import { markMatches } from '@/helpers/journal/excerpt';
+
+interface MarkedProps {
+  text: string;
+  terms: readonly string[];
+}
+
+/** Text with a search's matches highlighted, to go inside an AppText. */
+export const Marked = ({ text, terms }: MarkedProps): ReactNode =>
+  markMatches(text, terms).map((run, index) =>
+    run.isMatch ? (
+      <Text key={index} testID="match" className="bg-action text-ink">
+        {run.text}
+      </Text>
+    ) : (
+      run.text
+    ),
+  );

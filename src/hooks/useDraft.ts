@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+
+import { blankDraft } from '@/helpers/journal/drafts';
+import { momentAt } from '@/helpers/journal/entries';
+import { useEditorStore } from '@/stores/editor.store';
+import type { Draft, Moment } from '@/types/entry';
+
+/** Stands in for the instant between a page being cleared and its parts unmounting. */
+const NO_PAGE = blankDraft('', 0);
+
+/** One part of the open draft. Only a change to that part redraws the caller. */
+export const useDraft = <Part>(select: (draft: Draft) => Part): Part =>
+  useEditorStore(({ draft }) => select(draft ?? NO_PAGE));
+
+/** The open draft's time, with the Moon of that time. */
+export const useDraftMoment = (): Moment => {
+  const entryAt = useDraft((draft) => draft.entryAt);
+  return useMemo(() => momentAt(entryAt), [entryAt]);
+};

@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { closePage } from '@/actions/editor.actions';
+import { discardPage, savePage } from '@/actions/save.actions';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Confirmation } from '@/components/Confirmation';
+import { IconButton } from '@/components/IconButton';
+import { useDraft } from '@/hooks/useDraft';
+import { useEditorStore } from '@/stores/editor.store';
+
+const STATUS = {
+  nothing: '',
+  pending: 'Draft',
+  kept: 'Draft saved',
+  failed: 'Draft not saved',
+};
+
+interface EditorHeaderProps {
+  /** Tools that take the place of the draft's status when the page is short of room. */
+  children?: ReactNode;
+}
+
+export const EditorHeader = ({ children }: EditorHeaderProps): ReactElement => {
+  const keeping = useEditorStore((state) => state.keeping);
+  const isEnding = useEditorStore((state) => state.isEnding);
+  const isEdit = useDraft((draft) => draft.isEdit);
+  const [isDiscarding, setDiscarding] = useState(false);
+  return (
+    <View className="flex-row items-center gap-1 py-2 pl-1 pr-4">
+      <IconButton icon="close" label="Close" onPress={closePage} />
+      <View className="flex-1 flex-row items-center justify-end">
+        {children || (
+          <>
+            <AppText
+              variant="caption"
+              tone="muted"
+              className="flex-1 pl-11 text-center"
+            >
+              {STATUS[keeping]}
+            </AppText>
+            {keeping !== 'nothing' && (
+              <IconButton
+                icon="trash-can-outline"
+                label="Discard draft"
+                onPress={() => setDiscarding(true)}
+              />
+            )}
+          </>
+        )}
+      </View>
+      <Button label="Save" disabled={isEnding} onPress={savePage} />
+      {isDiscarding && (
+        <Confirmation
+          title={isEdit ? 'Discard these changes?' : 'Discard this draft?'}
+          message={
+            isEdit
+              ? 'The entry stays as it was last saved.'
+              : 'What you have written here will be gone for good.'
+          }
+          action="Discard"
+          onConfirm={discardPage}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
+    </View>
+  );
+};

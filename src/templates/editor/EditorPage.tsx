@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { useState } from 'react';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { closeInspiration, openInspiration } from '@/actions/carry.actions';
+import { returnToPlace } from '@/actions/place.actions';
+import { keepMoment } from '@/actions/writing.actions';
+import { Backdrop } from '@/components/Backdrop';
+import { IconButton } from '@/components/IconButton';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useEditorStore } from '@/stores/editor.store';
+import { Inspiration } from '@/templates/inspiration/Inspiration';
+import { ToastOutlet } from '@/templates/ToastOutlet';
+
+import { EditorHeader } from './EditorHeader';
+import { EditorProblem } from './EditorProblem';
+import type { Tool } from './EditorToolbar';
+import { EditorToolbar } from './EditorToolbar';
+import { EmotionsSheet } from './EmotionsSheet';
+import { MoonBar } from './MoonBar';
+import { ResumedNote } from './ResumedNote';
+import { WritingField } from './WritingField';
+
+/** Below this height, as above a small phone's keyboard, the tools move into the header. */
+const ROOM_FOR_TOOLS = 420;
+/** Below this one, the Moon gives way to the writing while Inspiration is open under it. */
+const ROOM_FOR_SHEET_AND_MOON = 740;
+
+export const EditorPage = (): ReactElement => {
+  const isWide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
+  const { fontScale, ...screen } = useWindowDimensions();
+  const [height, setHeight] = useState(screen.height);
+  const [isDating, setDating] = useState(false);
+  const [isFeeling, setFeeling] = useState(false);
+  const isInspiring = useEditorStore((state) => state.isInspiring);
+
+  const hasSheet = isInspiring && !isWide;
+  const isCramped = height < ROOM_FOR_TOOLS * fontScale;
+  const hasRoomForMoon =
+    !isCramped && (!hasSheet || height >= ROOM_FOR_SHEET_AND_MOON * fontScale);
+
+  const date: Tool = {
+    label: 'Date and time',
+    icon: 'calendar-clock-outline',
+    onPress: () => {
+      setDating(!isDating);
+      keepMoment();
+      if (isDating) returnToPlace();
+      else Keyboard.dismiss();
+    },
+  };
+  const emotions: Tool = {
+    label: 'Emotions',
+    icon: 'emoticon-happy-outline',
+    onPress: () => setFeeling(true),
+  };
+  const inspiration: Tool = {
+    label: 'Inspiration',
+    icon: 'creation',
+    onPress: openInspiration,
+  };
+  const headerTools = [...(isDating ? [] : [date]), emotions, inspiration];
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      className={`flex-1 ${isWide ? 'flex-row' : 'flex-col'}`}
+    >
+      <View className="flex-1">
+        <View className="w-full max-w-page flex-1 self-center">
+          <EditorHeader>
+            {isCramped &&
+              headerTools.map((tool) => (
+                <IconButton key={tool.label} {...tool} />
+              ))}
+          </EditorHeader>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            className="max-h-[60%] grow-0"
+            contentContainerClassName="gap-2 px-4"
+          >
+            <EditorProblem />
+            {(hasRoomForMoon || isDating) && (
+              <MoonBar isOpen={isDating} onToggle={date.onPress} />
+            )}
+            <ResumedNote />
+          </ScrollView>
+          <View className="min-h-28 flex-1">
+            <WritingField field="title" isWaiting={hasSheet} />
+            <WritingField field="body" isWaiting={hasSheet} />
+            {hasSheet && <Backdrop onPress={closeInspiration} />}
+          </View>
+          <ToastOutlet />
+        </View>
+        {!isCramped && !hasSheet && (
+          <EditorToolbar emotions={emotions} inspiration={inspiration} />
+        )}
+        {!hasSheet && <View className="bg-panel" style={{ height: bottom }} />}
+      </View>
+      {isInspiring && <Inspiration isSheet={!isWide} />}
+      {isFeeling && <EmotionsSheet onClose={() => setFeeling(false)} />}
+    </View>
+  );
+};

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { memo, useState } from 'react';
+import type { TextInputProps } from 'react-native';
+import { TextInput } from 'react-native';
+
+import { moveToBody } from '@/actions/place.actions';
+import { LengthCounter } from '@/components/editor/LengthCounter';
+import type { TextField } from '@/helpers/journal/rules';
+import { useIsCovered } from '@/hooks/useIsCovered';
+import { useWritersPlace } from '@/hooks/useWritersPlace';
+import { useEditorStore } from '@/stores/editor.store';
+import { colors } from '@/theme/colors';
+
+const FIELDS: Record<TextField, TextInputProps> = {
+  title: {
+    'aria-label': 'Title',
+    placeholder: 'Title (optional)',
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: moveToBody,
+    className:
+      'min-h-11 px-4 pb-1 pt-3 text-[1.25rem] font-medium text-ink web:outline-none',
+  },
+  body: {
+    'aria-label': 'Entry text',
+    placeholder: 'What is on your mind?',
+    multiline: true,
+    textAlignVertical: 'top',
+    className: 'flex-1 px-4 pb-4 pt-2 text-entry text-ink web:outline-none',
+  },
+};
+
+interface WritingFieldProps {
+  field: TextField;
+  /** Inspiration has the keyboard's room. */
+  isWaiting: boolean;
+}
+
+export const WritingField = memo(function WritingField({
+  field,
+  isWaiting,
+}: WritingFieldProps): ReactElement {
+  const isCovered = useIsCovered() || isWaiting;
+  const input = useWritersPlace(field, isCovered);
+  // A phone ignores focus() until the screen has slid in, but honours this.
+  const [autoFocus] = useState(
+    () => !isCovered && useEditorStore.getState().draft?.place.focus === field,
+  );
+  return (
+    <>
+      <TextInput
+        {...FIELDS[field]}
+        {...input}
+        autoFocus={autoFocus}
+        autoComplete="off"
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.link}
+        keyboardAppearance="dark"
+        disableFullscreenUI
+      />
+      <LengthCounter field={field} text={input.value ?? ''} />
+    </>
+  );
+});

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Heading } from '@/components/Heading';
+import { eventsBetween } from '@/helpers/sky/events';
+import { DAY } from '@/helpers/time/wallTime';
+import { EventRow } from '@/templates/sky/EventRow';
+
+/** Long enough to hold two major phases. */
+const AHEAD = 17 * DAY;
+
+interface ComingUpProps {
+  now: number;
+}
+
+export const ComingUp = ({ now }: ComingUpProps): ReactElement => (
+  <View className="gap-2">
+    <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3">
+      <Heading>Coming up</Heading>
+      <Button
+        kind="link"
+        label="All events"
+        onPress={() => router.navigate('/events')}
+      />
+    </View>
+    {eventsBetween(now, now + AHEAD)
+      .slice(0, 2)
+      .map((event) => (
+        <EventRow key={event.id} event={event} />
+      ))}
+  </View>
+);

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { carry } from '@/actions/carry.actions';
+import { copyText } from '@/actions/clipboard.actions';
+import type { IdeaCardProps } from '@/components/inspiration/IdeaCard';
+import { IdeaCard } from '@/components/inspiration/IdeaCard';
+import { useIsWide } from '@/hooks/useIsWide';
+import type { Carriable } from '@/types/inspiration';
+
+interface IdeaProps extends Pick<
+  IdeaCardProps,
+  'text' | 'steps' | 'notes' | 'glyph'
+> {
+  carried: Carriable;
+}
+
+/** An item of Inspiration, to carry in or to copy. */
+export const Idea = ({ carried, ...rest }: IdeaProps): ReactElement => {
+  const staysOpen = useIsWide();
+  return (
+    <IdeaCard
+      {...rest}
+      copyLabel={`Copy ${carried.kind}`}
+      onChoose={() => carry(carried, staysOpen)}
+      onCopy={() => copyText(carried.quotes.join('\n'))}
+    />
+  );
+};

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { closeInspiration } from '@/actions/carry.actions';
+import { SheetHeader } from '@/components/SheetHeader';
+import { useBack } from '@/hooks/useBack';
+import { useDialogFocus } from '@/hooks/useDialogFocus';
+import { useSwipeDown } from '@/hooks/useSwipeDown';
+
+import { Library } from './Library';
+
+const AS_SHEET = { height: '60%' } as const;
+const AS_PANE = { width: '44%', maxWidth: 380 } as const;
+
+interface InspirationProps {
+  /** A sheet under the writing, or else a pane beside it that stays open. */
+  isSheet: boolean;
+}
+
+/** A plain view in the Editor's own tree, so that the text field is never remounted. */
+export const Inspiration = ({ isSheet }: InspirationProps): ReactElement => {
+  const { bottom } = useSafeAreaInsets();
+  const panel = useDialogFocus(isSheet);
+  const { swipe, dragStyle } = useSwipeDown(isSheet, closeInspiration);
+  useBack(closeInspiration);
+
+  return (
+    <Animated.View style={[isSheet ? AS_SHEET : AS_PANE, dragStyle]}>
+      <View
+        ref={panel}
+        role={isSheet ? 'dialog' : 'complementary'}
+        aria-label="Inspiration"
+        tabIndex={-1}
+        onAccessibilityEscape={closeInspiration}
+        className={`flex-1 border-line bg-panel web:outline-none ${isSheet ? 'rounded-t-2xl' : 'border-l'}`}
+        style={{ paddingBottom: bottom }}
+      >
+        <SheetHeader
+          title="Inspiration"
+          closeLabel="Close inspiration"
+          onClose={closeInspiration}
+          swipe={swipe}
+          hasHandle={isSheet}
+        />
+        <Library />
+      </View>
+    </Animated.View>
+  );
+};

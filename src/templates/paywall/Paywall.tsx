@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+
+import {
+  loadOfferings,
+  restorePurchases,
+} from '@/actions/subscription.actions';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Heading } from '@/components/Heading';
+import { Moon } from '@/components/moon/Moon';
+import { Page } from '@/components/Page';
+import { SettingsButton } from '@/templates/settings/SettingsButton';
+
+import { Plans } from './Plans';
+
+export const Paywall = (): ReactElement => {
+  useEffect(() => {
+    void loadOfferings();
+  }, []);
+
+  return (
+    <Page title="Earthshine" control={<SettingsButton />}>
+      <View className="w-full max-w-dialog grow justify-center gap-3 self-center">
+        <View className="items-center gap-2 pb-3">
+          <Moon phaseAngle={55} size={120} />
+          <Heading variant="title" className="pt-2 text-center">
+            A journal kept by the Moon
+          </Heading>
+          <AppText tone="soft" className="text-center">
+            Prompts for every phase, the pattern of your moods and a calendar of
+            the sky.
+          </AppText>
+        </View>
+        <View className="gap-3">
+          <Plans />
+        </View>
+        <Button
+          kind="link"
+          label="Restore purchases"
+          onPress={restorePurchases}
+        />
+        <AppText variant="caption" tone="muted" className="text-center">
+          Your journal stays on this device. There is no account, nothing is
+          uploaded, and you can always export it from Settings.
+        </AppText>
+      </View>
+    </Page>
+  );
+};

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import {
+  loadOfferings,
+  purchase,
+  refreshEntitlement,
+} from '@/actions/subscription.actions';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Loading } from '@/components/Loading';
+import { Notice } from '@/components/Notice';
+import { PlanCard } from '@/components/paywall/PlanCard';
+import { renewalTerms } from '@/helpers/subscription/terms';
+import { useSubscriptionStore } from '@/stores/subscription.store';
+import type { Plan } from '@/types/subscription';
+
+const tryAgain = (): void => {
+  void refreshEntitlement();
+  void loadOfferings();
+};
+
+export const Plans = (): ReactElement => {
+  const { status, offerings, isBusy, problem } = useSubscriptionStore();
+  const [plan, setPlan] = useState<Plan | null>(null);
+
+  if (status === 'loading') return <Loading label="Asking the store" />;
+  if (status === 'failed') {
+    return (
+      <>
+        <Notice
+          message={
+            problem ??
+            'The store could not be reached. You can still export or restore your journal in Settings.'
+          }
+        />
+        <Button label="Try again" onPress={tryAgain} />
+      </>
+    );
+  }
+
+  const chosen = offerings.find((each) => each.plan === plan) ?? offerings[0];
+  return (
+    <>
+      <View role="radiogroup" aria-label="Plan" className="gap-2">
+        {offerings.map((offering) => (
+          <PlanCard
+            key={offering.plan}
+            offering={offering}
+            isChosen={offering === chosen}
+            onPress={() => setPlan(offering.plan)}
+          />
+        ))}
+      </View>
+      {problem && <Notice message={problem} />}
+      <Button
+        label={chosen.trial ? 'Start free trial' : 'Subscribe'}
+        disabled={isBusy}
+        onPress={() => purchase(chosen.plan)}
+      />
+      <AppText
+        aria-live="polite"
+        variant="caption"
+        tone="muted"
+        className="text-center"
+      >
+        {isBusy ? 'Waiting for the store…' : renewalTerms(chosen)}
+      </AppText>
+    </>
+  );
+};

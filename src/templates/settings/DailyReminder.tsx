@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { updateSettings } from '@/actions/preferences.actions';
+import { PickerField } from '@/components/PickerField';
+import { Row } from '@/components/Row';
+import { useStoredField } from '@/hooks/useStoredField';
+import { usePreferencesStore } from '@/stores/preferences.store';
+
+const FIRST_TIME = '21:00';
+
+export const DailyReminder = (): ReactElement => {
+  const time = usePreferencesStore(({ settings }) => settings.reminderTime);
+  const [shown, change] = useStoredField(time, (reminderTime) =>
+    reminderTime ? updateSettings({ reminderTime }) : null,
+  );
+  return (
+    <>
+      <Row
+        icon="bell-outline"
+        label="Daily reminder"
+        detail="Skipped once you have written that day"
+        isOn={time !== null}
+        onPress={() =>
+          updateSettings({ reminderTime: time ? null : FIRST_TIME })
+        }
+      />
+      {time && (
+        <PickerField
+          label="Reminder time"
+          mode="time"
+          value={shown}
+          onChange={change}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { EventGlyph } from '@/components/sky/EventGlyph';
+import { eventNote, eventTime } from '@/helpers/sky/eventText';
+import { useHour12 } from '@/hooks/useHour12';
+import { useLocation } from '@/hooks/useLocation';
+import type { SkyEvent } from '@/types/sky';
+
+import { WriteAbout } from './WriteAbout';
+
+interface EventRowProps {
+  event: SkyEvent;
+  datePattern?: string;
+}
+
+export const EventRow = ({
+  event,
+  datePattern = 'ddd D MMM',
+}: EventRowProps): ReactElement => {
+  const time = eventTime(event, useHour12(), datePattern);
+  const note = eventNote(event, useLocation());
+  return (
+    <View role="group" aria-label={event.name} className="flex-row gap-3">
+      <View className="pt-2.5">
+        <EventGlyph event={event} size={24} />
+      </View>
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <View className="shrink">
+            <AppText>{event.name}</AppText>
+            <AppText variant="caption" tone="muted">
+              {event.type === 'meteor_shower' ? `Peak ${time}` : time}
+            </AppText>
+          </View>
+          <WriteAbout id={event.id} />
+        </View>
+        {note && (
+          <AppText variant="caption" tone="muted">
+            {note}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+};
