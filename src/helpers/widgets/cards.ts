@@ -1,0 +1,122 @@
+import { phaseLabel } from '@/helpers/sky/moon';
+import { formatShare } from '@/helpers/text/words';
+import { formatDay, formatMoment } from '@/helpers/time/format';
+import { nearestMinute } from '@/helpers/time/nearestMinute';
+import {
+  DAY,
+  phoneDay,
+  phoneInstant,
+  phoneTime,
+} from '@/helpers/time/wallTime';
+import type {
+  Snapshot,
+  SnapshotDay,
+  SnapshotEvent,
+  WidgetCard,
+  WidgetMoon,
+  WidgetName,
+} from '@/types/snapshot';
+
+interface Sky extends Snapshot {
+  now: number;
+  today: SnapshotDay;
+}
+
+const DATE = 'ddd D MMM';
+/** What fits a medium widget on the smallest iPhone. */
+const LIST_ROWS = 2;
+
+const TITLES: Record<WidgetName, string> = {
+  MoonToday: 'Moon Today',
+  NextFullMoon: 'Next Full Moon',
+  MeteorShowers: 'Meteor Showers',
+  UpcomingEvents: 'Upcoming Events',
+};
+
+const OPEN_THE_APP = {
+  headline: 'Open Earthshine',
+  detail: 'to update the sky',
+};
+
+const moonIn = ({ isSouthern }: Sky, phaseAngle: number): WidgetMoon => ({
+  phaseAngle,
+  turn: isSouthern ? 180 : 0,
+});
+
+const timeOf = ({ peak }: SnapshotEvent, { hour12 }: Sky): string =>
+  formatMoment(nearestMinute(phoneTime(peak)), DATE, hour12);
+
+/** In calendar days, so that it holds from one midnight to the next. */
+const countdownTo = ({ peak }: SnapshotEvent, { today }: Sky): string => {
+  const days = (Date.parse(phoneDay(peak)) - Date.parse(today.day)) / DAY;
+  return ['Today', 'Tomorrow'][days] ?? `In ${days} days`;
+};
+
+const CONTENTS: Record<WidgetName, (sky: Sky) => Omit<WidgetCard, 'title'>> = {
+  MoonToday: (sky) => ({
+    moon: moonIn(sky, sky.today.phaseAngle),
+    rows: [
+      {
+        headline: phaseLabel(sky.today.phaseName),
+        detail: `${formatShare(sky.today.illumination)} lit at noon`,
+      },
+    ],
+  }),
+
+  NextFullMoon: (sky) => ({
+    moon: moonIn(sky, 180),
+    rows: sky.events
+      .filter(({ type, peak }) => type === 'full_moon' && peak > sky.now)
+      .slice(0, 1)
+      .map((fullMoon) => ({
+        headline: countdownTo(fullMoon, sky),
+        detail: timeOf(fullMoon, sky),
+      })),
+  }),
+
+  MeteorShowers: (sky) => {
+    // A shower that peaks by daylight is still worth watching that evening.
+    const since = phoneInstant(sky.today.day);
+    return {
+      rows: sky.events
+        .filter(({ type, peak }) => type === 'meteor_shower' && peak >= since)
+        .slice(0, LIST_ROWS)
+        .map((shower) => ({
+          headline: shower.name,
+          detail: `Peak ${formatDay(phoneDay(shower.peak), DATE)}, up to ${shower.zhr} an hour`,
+          countdown: countdownTo(shower, sky),
+        })),
+    };
+  },
+
+  UpcomingEvents: (sky) => ({
+    rows: sky.events
+      .filter(({ peak }) => peak > sky.now)
+      .slice(0, LIST_ROWS)
+      .map((event) => ({
+        headline: event.name,
+        detail: timeOf(event, sky),
+        countdown: countdownTo(event, sky),
+      })),
+  }),
+};
+
+/** What a widget shows at this instant, on either platform. */
+export const cardAt = (
+  name: WidgetName,
+  snapshot: Snapshot | null,
+  now: number,
+): WidgetCard => {
+  const title = TITLES[name];
+  const date = phoneDay(now);
+  const today = snapshot?.days.find(({ day }) => day === date);
+  return snapshot && today
+    ? { title, ...CONTENTS[name]({ ...snapshot, now, today }) }
+    : { title, rows: [OPEN_THE_APP] };
+};
+
+/** The card as a screen reader says it. */
+export const spokenCard = ({ title, rows }: WidgetCard): string =>
+  [title, ...rows.flatMap((row) => [row.headline, row.countdown, row.detail])]
+    .filter(Boolean)
+    .join('. ');

@@ -1,0 +1,28 @@
+import { addDays, phoneInstant } from '@/helpers/time/wallTime';
+import type { Snapshot, WidgetCard, WidgetName } from '@/types/snapshot';
+
+import { cardAt } from './cards';
+
+/** The instant at which a day ends on the phone's clock. */
+export const midnightAfter = (day: string): number =>
+  phoneInstant(addDays(day, 1));
+
+/** Each card that a widget shows from now on. The last asks for the app to be opened. */
+export const timelineOf = (
+  name: WidgetName,
+  snapshot: Snapshot,
+  now: number,
+): { from: number; card: WidgetCard }[] => {
+  const changes = [
+    ...snapshot.days.map(({ day }) => midnightAfter(day)),
+    ...snapshot.events.map(({ peak }) => peak),
+  ]
+    .filter((instant) => instant > now)
+    .sort((a, b) => a - b);
+  return [now, ...changes]
+    .map((from) => ({ from, card: cardAt(name, snapshot, from) }))
+    .filter(
+      ({ card }, index, all) =>
+        JSON.stringify(card) !== JSON.stringify(all[index - 1]?.card),
+    );
+};

@@ -1,0 +1,2 @@
+/** A browser has no widgets to keep a snapshot for. */
+export const refreshSnapshot = (): Promise<void> => Promise.resolve();
