@@ -1,1 +1,5 @@
 import 'expo-router/entry';
+
+import { startWidgets } from '@/widgets/start';
+
+startWidgets();
