@@ -20,6 +20,8 @@
       body {
         overflow: hidden;
         caret-color: #4ade80;
+        font-family:
+          -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif;
       }
       #root {
         display: flex;

@@ -48,6 +48,10 @@ export const button = (scope, name) =>
 export const tab = (scope, name) =>
   scope.getByRole('tab', { name, exact: true });
 
+export const enterPin = async (page, pin) => {
+  for (const key of [...pin, 'Enter']) await button(page, key).click();
+};
+
 /** The decoded values whose keys start with the prefix. */
 export const readStored = (page, prefix) =>
   page.evaluate(
@@ -71,14 +75,17 @@ export const setVisibility = (page, state) =>
 const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 
 /** Checks what is on screen against WCAG 2.1 AA. */
-export const expectAccessible = async (page) => {
-  await page.evaluate(AXE);
+export const expectAccessible = async (page, screen) => {
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE);
   const { violations } = await page.evaluate(() =>
     window.axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'] }),
   );
-  expect(
-    violations.flatMap(({ id, nodes }) =>
-      nodes.map(({ html }) => `${id}: ${html}`),
-    ),
-  ).toEqual([]);
+  expect
+    .soft(
+      violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html }) => `${id}: ${html}`),
+      ),
+      screen,
+    )
+    .toEqual([]);
 };

@@ -1,7 +1,9 @@
+import { isSouthern } from '@/helpers/sky/moonShape';
 import { MINUTE } from '@/helpers/time/wallTime';
 import { removeExportedFiles } from '@/services/files.service';
 import { watchPresence } from '@/services/presence.service';
 import { breathe } from '@/services/scheduler.service';
+import { refreshSnapshot } from '@/services/snapshot.service';
 import { useJournalStore } from '@/stores/journal.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
 import { useSubscriptionStore } from '@/stores/subscription.store';
@@ -41,6 +43,8 @@ export const startUpkeep = (): (() => void) => {
       void replanReminders();
     }),
     usePreferencesStore.subscribe(({ settings }, before) => {
+      if (isSouthern(settings) !== isSouthern(before.settings))
+        void refreshSnapshot(Date.now());
       if (JSON.stringify(settings) !== JSON.stringify(before.settings))
         void followSettings();
     }),

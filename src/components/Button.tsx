@@ -7,8 +7,8 @@ import { Touch } from './Touch';
 
 const KINDS = {
   primary: { surface: 'bg-action px-4', tone: 'ink' },
-  plain: { surface: 'bg-raised px-4', tone: 'ink' },
-  caution: { surface: 'bg-raised px-4', tone: 'warning' },
+  plain: { surface: 'bg-raised px-2', tone: 'ink' },
+  caution: { surface: 'bg-raised px-2', tone: 'warning' },
   danger: { surface: 'bg-danger px-4', tone: 'ink' },
   link: { surface: 'min-w-11', tone: 'link' },
 } as const;
@@ -36,7 +36,7 @@ export const Button = ({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      className={`max-w-full flex-row items-center justify-center gap-2 rounded-lg py-2 ${surface} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-lg py-2 ${surface} ${className}`}
     >
       {icon && <Icon name={icon} size={20} tone={tone} />}
       <AppText variant="action" tone={tone} className="shrink text-center">

@@ -38,7 +38,11 @@ export const Chip = ({
       <AppText variant="small" className="shrink">
         {label}
       </AppText>
-      {icon && <Icon name={icon} size={16} tone="soft" />}
+      {icon && (
+        <View className="-mx-1">
+          <Icon name={icon} size={16} tone="soft" />
+        </View>
+      )}
     </View>
   );
   if (!onPress) return face;

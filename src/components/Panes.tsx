@@ -30,7 +30,7 @@ export const Panes = ({
       {isWide && (
         <View className="flex-1 border-l border-line">
           {detail && (
-            <Heading variant="title" className="px-4 py-3.5">
+            <Heading variant="title" className="px-4 pb-3.5 pt-5">
               {detail.title}
             </Heading>
           )}

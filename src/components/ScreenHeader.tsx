@@ -19,7 +19,7 @@ export const ScreenHeader = ({
   children,
 }: ScreenHeaderProps): ReactElement => (
   <View
-    className={`min-h-14 flex-row items-center gap-1 py-1.5 pr-2 ${onBack ? 'pl-1' : 'pl-4'}`}
+    className={`min-h-16 flex-row items-center gap-1 pb-1.5 pr-2 pt-3 ${onBack ? 'pl-1' : 'pl-4'}`}
   >
     {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
     <View className="flex-1">

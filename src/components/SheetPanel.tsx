@@ -48,7 +48,7 @@ export const SheetPanel = ({
           <Animated.View
             style={[
               {
-                width: isWide ? 560 : '100%',
+                width: isWide ? 580 : '100%',
                 flexShrink: 1,
                 flexBasis: tall ? 720 : 'auto',
               },

@@ -11,3 +11,6 @@ export const usesHour12: typeof native.usesHour12 = () => hour12 === true;
 // A browser counts from Monday as 1, where a phone counts from Sunday.
 export const firstWeekday: typeof native.firstWeekday = () =>
   (getCalendars()[0].firstWeekday ?? 1) % 7;
+
+export const textScale: typeof native.textScale = () =>
+  parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;

@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 
+import { isSouthern } from '@/helpers/sky/moonShape';
 import { phoneDay } from '@/helpers/time/wallTime';
 import { buildSnapshot } from '@/helpers/widgets/snapshot';
 import { midnightAfter } from '@/helpers/widgets/timeline';
@@ -54,10 +55,10 @@ export const refreshSnapshot = (now: number): Promise<void> =>
   inTurn(KEY, () =>
     attempt(async () => {
       freshFor = clockAt(now);
-      const { location } = (await readPreferences()).settings;
+      const { settings } = await readPreferences();
       const snapshot = await buildSnapshot(
         now,
-        { isSouthern: (location?.lat ?? 0) < 0, hour12: usesHour12() },
+        { isSouthern: isSouthern(settings), hour12: usesHour12() },
         breathe,
       );
       for (const deliver of [store, ...listeners]) {

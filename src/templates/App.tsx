@@ -11,6 +11,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { launch } from '@/actions/launch.actions';
 import { startUpkeep } from '@/actions/upkeep.actions';
 import { SouthernSky } from '@/components/moon/hemisphere';
+import { isSouthern } from '@/helpers/sky/moonShape';
 import { useLaunchStore } from '@/stores/launch.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
 import { colors } from '@/theme/colors';
@@ -28,9 +29,7 @@ const THEME = {
 
 export const App = (): ReactElement => {
   const status = useLaunchStore((state) => state.status);
-  const isSouthern = usePreferencesStore(
-    ({ settings }) => (settings.location?.lat ?? 0) < 0,
-  );
+  const isTurned = usePreferencesStore(({ settings }) => isSouthern(settings));
 
   useEffect(() => {
     void launch();
@@ -46,7 +45,7 @@ export const App = (): ReactElement => {
       <StatusBar style="light" />
       <KeyboardProvider>
         <ThemeProvider value={THEME}>
-          <SouthernSky value={isSouthern}>
+          <SouthernSky value={isTurned}>
             {status === 'failed' && (
               <Trouble
                 title="Your settings could not be read"

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { SafeFrame } from '@/components/SafeFrame';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBack } from '@/hooks/useBack';
+import { useIsShort } from '@/hooks/useIsShort';
 
 export interface Step {
   title: string;
@@ -33,6 +34,7 @@ interface StepsProps {
 }
 
 export const Steps = ({ steps, onDone }: StepsProps): ReactElement => {
+  const isShort = useIsShort();
   const [at, setAt] = useState(0);
   const { title, text, picture, form } = steps[at];
   useAnnouncement(title);
@@ -54,7 +56,7 @@ export const Steps = ({ steps, onDone }: StepsProps): ReactElement => {
           />
         </View>
         <Column key={at} className="justify-center gap-3 px-4 pb-4">
-          {picture && (
+          {picture && !isShort && (
             <View aria-hidden className="h-64 items-center justify-center">
               {picture}
             </View>

@@ -47,6 +47,7 @@ export const EntryList = ({
   return (
     <FlashList
       ref={list}
+      tabIndex={0}
       data={entries}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"

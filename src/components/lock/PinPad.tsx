@@ -8,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Touch } from '@/components/Touch';
 import { PIN_DIGITS } from '@/helpers/lock/rules';
 import { countOf } from '@/helpers/text/words';
+import { useIsShort } from '@/hooks/useIsShort';
 
 interface KeyProps {
   label: string;
@@ -50,6 +51,7 @@ export const PinPad = ({
   onEnter,
   children,
 }: PinPadProps): ReactElement => {
+  const isShort = useIsShort();
   const [pin, setPin] = useState('');
   const [isBusy, setBusy] = useState(false);
   const isOff = Boolean(disabled) || isBusy;
@@ -95,7 +97,9 @@ export const PinPad = ({
           ),
         )}
       </View>
-      <View className="w-[264px] flex-row flex-wrap justify-center gap-2.5">
+      <View
+        className={`max-w-full flex-row flex-wrap justify-center gap-2.5 ${isShort ? 'w-[534px]' : 'w-[264px]'}`}
+      >
         {[...'123456789'].map(digitKey)}
         <Key
           label="Delete digit"

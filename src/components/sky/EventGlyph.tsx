@@ -9,7 +9,7 @@ import { PHASE_NAMES } from '@/types/sky';
 const ICONS: Partial<Record<SkyEventType, ComponentProps<typeof Icon>>> = {
   lunar_eclipse: { name: 'circle-opacity', tone: 'sun' },
   solar_eclipse: { name: 'circle-double', tone: 'sun' },
-  meteor_shower: { name: 'meteor', tone: 'chart' },
+  meteor_shower: { name: 'star-shooting-outline', tone: 'quote' },
   equinox: { name: 'theme-light-dark', tone: 'sun' },
   solstice: { name: 'white-balance-sunny', tone: 'sun' },
 };

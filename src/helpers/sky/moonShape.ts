@@ -1,4 +1,10 @@
+import type { Settings } from '@/types/preferences';
+
 export const MOON_RADIUS = 100;
+
+/** South of the equator the Moon is seen the other way up. */
+export const isSouthern = ({ location }: Settings): boolean =>
+  (location?.lat ?? 0) < 0;
 
 /**
  * The sunlit part of the disc as seen from the north, as an SVG path around 0,0.

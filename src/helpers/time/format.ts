@@ -73,8 +73,8 @@ export const formatSpan = (milliseconds: number): string => {
   const days = Math.floor(milliseconds / DAY);
   const hours = Math.floor((milliseconds % DAY) / HOUR);
   const minutes = Math.floor((milliseconds % HOUR) / MINUTE);
-  if (days) return `${days} d ${hours} h`;
-  if (hours) return `${hours} h ${minutes} min`;
+  if (days) return `${days} d${hours ? ` ${hours} h` : ''}`;
+  if (hours) return `${hours} h${minutes ? ` ${minutes} min` : ''}`;
   return minutes ? `${minutes} min` : 'under a minute';
 };
 

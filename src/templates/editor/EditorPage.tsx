@@ -9,6 +9,7 @@ import { keepMoment } from '@/actions/writing.actions';
 import { Backdrop } from '@/components/Backdrop';
 import { IconButton } from '@/components/IconButton';
 import { useIsWide } from '@/hooks/useIsWide';
+import { textScale } from '@/services/locale.service';
 import { useEditorStore } from '@/stores/editor.store';
 import { Inspiration } from '@/templates/inspiration/Inspiration';
 import { ToastOutlet } from '@/templates/ToastOutlet';
@@ -30,8 +31,8 @@ const ROOM_FOR_SHEET_AND_MOON = 740;
 export const EditorPage = (): ReactElement => {
   const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
-  const { fontScale, ...screen } = useWindowDimensions();
-  const [height, setHeight] = useState(screen.height);
+  const [fontScale] = useState(textScale);
+  const [height, setHeight] = useState(useWindowDimensions().height);
   const [isDating, setDating] = useState(false);
   const [isFeeling, setFeeling] = useState(false);
   const isInspiring = useEditorStore((state) => state.isInspiring);

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { changeMoment } from '@/actions/writing.actions';
 import { MomentPicker } from '@/components/editor/MomentPicker';
-import { MoonRow } from '@/components/moon/MoonRow';
+import { MoonLine } from '@/components/moon/MoonLine';
+import { Touch } from '@/components/Touch';
 import { moonSummary } from '@/helpers/sky/moonText';
 import { formatMoment } from '@/helpers/time/format';
 import { useDraftMoment } from '@/hooks/useDraft';
@@ -22,17 +23,21 @@ export const MoonBar = ({ isOpen, onToggle }: MoonBarProps): ReactElement => {
   const time = formatMoment(moment.entryAt, 'ddd D MMM YYYY', useHour12());
   return (
     <View className="rounded-lg bg-panel">
-      <MoonRow
-        phaseAngle={moment.phaseAngle}
-        label={moonSummary(moment)}
-        detail={time}
-        icon={isOpen ? 'chevron-up' : 'chevron-down'}
-        aria-label="Date and time"
-        accessibilityHint={`${time}. ${moonSummary(moment)}`}
-        aria-expanded={isOpen}
-        onPress={onToggle}
-        className="rounded-lg px-3.5 py-2"
-      />
+      <View className="px-3.5 py-2">
+        <MoonLine
+          phaseAngle={moment.phaseAngle}
+          label={moonSummary(moment)}
+          detail={time}
+          icon={isOpen ? 'chevron-up' : 'chevron-down'}
+        />
+        {/* Over the text rather than around it, so that screen readers get both. */}
+        <Touch
+          aria-label="Date and time"
+          aria-expanded={isOpen}
+          onPress={onToggle}
+          className="absolute inset-0 rounded-lg active:bg-page/40"
+        />
+      </View>
       {isOpen && (
         <View className="gap-2 border-t border-line px-3.5 py-3">
           <MomentPicker

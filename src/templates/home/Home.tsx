@@ -9,6 +9,7 @@ import { WriteButton } from '@/components/WriteButton';
 import { lunarDetailsAt } from '@/helpers/sky/moon';
 import { formatDay } from '@/helpers/time/format';
 import { phoneDay } from '@/helpers/time/wallTime';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useLocation } from '@/hooks/useLocation';
 import { useNow } from '@/hooks/useNow';
@@ -22,6 +23,7 @@ import { SignCard } from './SignCard';
 export const Home = (): ReactElement => {
   const now = useNow();
   const isWide = useIsWide();
+  const isShort = useIsShort();
   const location = useLocation();
   const today = phoneDay(now);
   const moon = lunarDetailsAt(now);
@@ -53,7 +55,11 @@ export const Home = (): ReactElement => {
           className={`gap-3 px-4 pb-24 pt-1 ${isWide ? 'justify-center' : ''}`}
         >
           <JournalNotice />
-          <TodaysMoon moon={moon} now={now} size={isWide ? 240 : 168} />
+          <TodaysMoon
+            moon={moon}
+            now={now}
+            size={isWide && !isShort ? 240 : 168}
+          />
           {!isWide && restOfDay}
         </Column>
       </Panes>

@@ -25,7 +25,7 @@ export const SignCard = ({ moonSign, day }: SignCardProps): ReactElement => {
         </AppText>
         <AppText>{prompt.text}</AppText>
         {advice ? (
-          <AppText variant="small" tone="muted">
+          <AppText variant="caption" tone="muted">
             {advice}
           </AppText>
         ) : null}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Fragment, useState } from 'react';
 
-import { MoonRow } from '@/components/moon/MoonRow';
+import { MoonLine } from '@/components/moon/MoonLine';
+import { Touch } from '@/components/Touch';
 import { phasesFrom, unansweredFirst } from '@/helpers/inspiration/library';
 import { centreAngleOf, phaseLabel } from '@/helpers/sky/moon';
 import { toggled } from '@/helpers/toggled';
@@ -24,15 +25,18 @@ export const PhaseGroups = ({
   const [open, setOpen] = useState([ownPhase]);
   return phasesFrom(ownPhase).map((phase) => (
     <Fragment key={phase}>
-      <MoonRow
-        phaseAngle={centreAngleOf(phase)}
-        label={phaseLabel(phase)}
-        detail={phase === ownPhase ? 'This entry’s phase' : undefined}
-        icon={open.includes(phase) ? 'chevron-down' : 'chevron-right'}
+      <Touch
         aria-expanded={open.includes(phase)}
         onPress={() => setOpen(toggled(open, phase))}
         className="pr-3"
-      />
+      >
+        <MoonLine
+          phaseAngle={centreAngleOf(phase)}
+          label={phaseLabel(phase)}
+          detail={phase === ownPhase ? 'This entry’s phase' : undefined}
+          icon={open.includes(phase) ? 'chevron-down' : 'chevron-right'}
+        />
+      </Touch>
       {open.includes(phase) &&
         unansweredFirst(
           prompts.filter(({ phaseName }) => phaseName === phase),

@@ -7,7 +7,8 @@ import { Heading } from '@/components/Heading';
 import { EntryText } from '@/components/journal/EntryText';
 import { LunarDetailsPanel } from '@/components/journal/LunarDetailsPanel';
 import { RecordedEmotions } from '@/components/journal/RecordedEmotions';
-import { MoonRow } from '@/components/moon/MoonRow';
+import { MoonLine } from '@/components/moon/MoonLine';
+import { Touch } from '@/components/Touch';
 import { excerptOf } from '@/helpers/journal/excerpt';
 import { lastTimeAtPhase } from '@/helpers/journal/order';
 import { shorten } from '@/helpers/text/cut';
@@ -34,7 +35,7 @@ export const EntryView = ({
   const earlier = useJournalStore(({ entries }) =>
     lastTimeAtPhase(entries, entry),
   );
-  const margin = isPane ? 'px-6' : 'px-4';
+  const margin = isPane ? 'px-[5%]' : 'px-4';
   return (
     <View key={entry.id} className="shrink">
       <Column className={`gap-4 pb-1 ${margin} ${isPane ? 'pt-6' : ''}`}>
@@ -52,19 +53,23 @@ export const EntryView = ({
         <RecordedEmotions emotions={entry.emotions} />
         <EntryText body={entry.body} />
         {earlier && (
-          <MoonRow
-            phaseAngle={earlier.phaseAngle}
-            label="Last time at this phase"
-            detail={[
-              formatDayFrom(earlier.entryAt, entry.entryAt),
-              earlier.title.trim() || shorten(excerptOf(earlier.body, []), 60),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
-            icon="chevron-right"
+          <Touch
             onPress={() => onOpen(earlier.id)}
             className="rounded-lg border border-line px-3.5 py-2.5"
-          />
+          >
+            <MoonLine
+              phaseAngle={earlier.phaseAngle}
+              label="Last time at this phase"
+              detail={[
+                formatDayFrom(earlier.entryAt, entry.entryAt),
+                earlier.title.trim() ||
+                  shorten(excerptOf(earlier.body, []), 60),
+              ]
+                .filter(Boolean)
+                .join(' · ')}
+              icon="chevron-right"
+            />
+          </Touch>
         )}
       </Column>
       <View className={`w-full max-w-page self-center ${margin}`}>

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useState } from 'react';
+import { ScrollView } from 'react-native';
 
 import { changeFilters } from '@/actions/search.actions';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
-import { ChipRow } from '@/components/ChipRow';
 import { Choices } from '@/components/Choices';
 import { Column } from '@/components/Column';
 import { DateFilter } from '@/components/journal/DateFilter';
@@ -59,7 +59,13 @@ export const FilterChips = (): ReactElement => {
     ({ filters }) => filters,
   );
   return (
-    <ChipRow>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4"
+      contentContainerClassName="gap-2 px-4"
+    >
       <FilterChip name="Dates" chosen={dates ? [dates.label] : []}>
         <DateFilter
           dates={dates}
@@ -92,6 +98,6 @@ export const FilterChips = (): ReactElement => {
           onPress={(value) => changeFilters({ signs: toggled(signs, value) })}
         />
       </FilterChip>
-    </ChipRow>
+    </ScrollView>
   );
 };

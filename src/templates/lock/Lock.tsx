@@ -9,6 +9,7 @@ import { SafeFrame } from '@/components/SafeFrame';
 import { phaseAngleAt } from '@/helpers/sky/moon';
 import { useBack } from '@/hooks/useBack';
 import { useDialogFocus } from '@/hooks/useDialogFocus';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useNow } from '@/hooks/useNow';
 import type { Challenge } from '@/stores/lock.store';
 
@@ -21,6 +22,7 @@ interface LockProps {
 
 export const Lock = ({ challenge }: LockProps): ReactElement => {
   const now = useNow();
+  const isShort = useIsShort();
   const panel = useDialogFocus();
   const [isResetting, setResetting] = useState(false);
   // Back must never reach the screens underneath.
@@ -41,7 +43,7 @@ export const Lock = ({ challenge }: LockProps): ReactElement => {
             <Reset onCancel={() => setResetting(false)} />
           ) : (
             <>
-              {challenge === 'pin' && (
+              {challenge === 'pin' && !isShort && (
                 <Moon phaseAngle={phaseAngleAt(now)} size={72} />
               )}
               <View className="w-full gap-3">{CHALLENGES[challenge]}</View>

@@ -1,0 +1,166 @@
+import { button, enterPin, expect, tab } from './app';
+
+/** Each leg calls `look(name)` on every screen and state that it passes. */
+
+const starting = (page, name) =>
+  page.getByRole('button', { name: new RegExp(`^${name}`) });
+const dialog = (page, name) => page.getByRole('dialog', { name, exact: true });
+const isWide = (page) => page.viewportSize().width >= 700;
+
+const closeSheet = async (page, name) => {
+  await expect(dialog(page, name)).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(dialog(page, name)).toBeHidden();
+};
+
+const arrive = async (page, look) => {
+  for (const card of ['writing', 'wheel', 'privacy']) {
+    await expect(button(page, 'Continue')).toBeVisible();
+    await look(`guide-${card}`);
+    await button(page, 'Continue').click();
+  }
+  await look('onboarding-location');
+  await starting(page, 'Set location').click();
+  await page.getByLabel('Search for a city').fill('lis');
+  await expect(starting(page, 'Lisbon')).toBeVisible();
+  await look('location');
+  await starting(page, 'Lisbon').click();
+  await button(page, 'Continue').click();
+  await page.getByLabel('Birthday', { exact: true }).fill('1990-09-04');
+  await expect(page.getByText('Virgo, from your birthday')).toBeVisible();
+  await look('onboarding-signs');
+  await button(page, 'Continue').click();
+  await expect(button(page, 'Start free trial')).toBeVisible();
+  await look('paywall');
+  await button(page, 'Start free trial').click();
+
+  await tab(page, 'Journal').click();
+  await expect(page.getByText('Your first entry starts here')).toBeVisible();
+  await look('journal-empty');
+  await tab(page, 'Patterns').click();
+  await look('patterns-empty');
+  await tab(page, 'Home').click();
+  await look('home');
+  await button(page, 'Settings').click();
+  await look('settings');
+  await button(page, 'Load the sample journal').click();
+  await expect(page.getByText(/entries added/)).toBeVisible();
+  await page.clock.fastForward(5000);
+  await button(page, 'Back').click();
+};
+
+const write = async (page, look) => {
+  await button(page, 'Write').click();
+  await button(page, 'Save').click();
+  await look('editor-refused');
+  await page.getByLabel('Title').fill('The bridge');
+  await page
+    .getByLabel('Entry text')
+    .fill(
+      'Stopped halfway across to watch the ferry turn. The Moon was already high over the water.\n\nTomorrow: ring the workshop.',
+    );
+  await page.keyboard.press('Control+Home');
+  for (let step = 0; step < 89; step += 1)
+    await page.keyboard.press('ArrowRight');
+  await button(page, 'Emotions').click();
+  await page.getByRole('checkbox', { name: 'Calm' }).click();
+  await page.getByRole('checkbox', { name: 'Hope' }).click();
+  await page.getByRole('radio', { name: 'Calm 4' }).click();
+  await look('emotions');
+  await button(page, 'Done').click();
+  await button(page, 'Date and time').click();
+  await look('date');
+  await button(page, 'Date and time').click();
+  await button(page, 'Inspiration').click();
+  await tab(page, 'Reflections').click();
+  await look('reflections');
+  await tab(page, 'Sky').click();
+  await look('sky');
+  await tab(page, 'Prompts').click();
+  await look('inspiration');
+  await starting(page, 'What can you do easily').click();
+  await expect(button(page, 'Undo')).toBeVisible();
+  await look('carried');
+  await button(page, 'Close').click();
+  await expect(page.getByText('Draft kept')).toBeVisible();
+  await page.clock.fastForward(5000);
+};
+
+const read = async (page, look) => {
+  await tab(page, 'Journal').click();
+  await look('journal');
+  await button(page, 'Dates').click();
+  await look('dates');
+  await closeSheet(page, 'Dates');
+  await button(page, 'Emotion').click();
+  await look('filter');
+  await closeSheet(page, 'Emotion');
+  await page.getByLabel('Search').fill('zebra');
+  await look('no-match');
+  await page.getByLabel('Search').fill('rain');
+  await look('search');
+  await button(page, 'Clear').click();
+  await starting(page, 'The long way home').first().click();
+  await look('entry');
+  await button(page, 'Delete').click();
+  await look('delete');
+  await button(page, 'Cancel').click();
+  if (!isWide(page)) await closeSheet(page, 'Entry');
+
+  await tab(page, 'Patterns').click();
+  await look('wheel');
+  await button(page, 'Full Moon entries').click();
+  await look('wheel-entries');
+  if (!isWide(page)) await closeSheet(page, 'Full Moon');
+  await tab(page, 'Insights').click();
+  await look('insights');
+  await page.getByText('Mood by Moon sign').scrollIntoViewIfNeeded();
+  await look('moods');
+};
+
+const watchTheSky = async (page, look) => {
+  await tab(page, 'Calendar').click();
+  await look('calendar');
+  await starting(page, 'Friday 15 January').click();
+  await look('day');
+  if (!isWide(page)) await closeSheet(page, 'Friday 15 January 2027');
+  await tab(page, 'Year').click();
+  await look('year');
+  await tab(page, 'Home').click();
+  await button(page, 'All events').click();
+  await page.getByRole('switch', { name: 'Full moons' }).click();
+  await look('events');
+  await button(page, 'Back').click();
+};
+
+const own = async (page, look) => {
+  await button(page, 'Settings').click();
+  const download = page.waitForEvent('download');
+  await starting(page, 'Back up journal').click();
+  const backup = await (await download).path();
+  await look('settings-backup');
+  await page.clock.fastForward(5000);
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Restore from backup').click();
+  await (await chooser).setFiles(backup);
+  await expect(button(page, 'Merge')).toBeVisible();
+  await look('restore');
+  await button(page, 'Cancel').click();
+  await button(page, 'Set PIN').click();
+  await look('set-pin');
+  await enterPin(page, '2468');
+  await enterPin(page, '2468');
+  await expect(button(page, 'Change PIN')).toBeVisible();
+  await page.reload();
+  await enterPin(page, '1111');
+  await expect(page.getByText('Wrong PIN')).toBeVisible();
+  await look('lock');
+  await button(page, 'Forgot PIN').click();
+  await look('reset');
+};
+
+/** From a first launch through every screen. */
+export const tour = async (page, look) => {
+  for (const leg of [arrive, write, read, watchTheSky, own])
+    await leg(page, look);
+};
