@@ -48,6 +48,28 @@ export const button = (scope, name) =>
 export const tab = (scope, name) =>
   scope.getByRole('tab', { name, exact: true });
 
+export const starting = (scope, name) =>
+  scope.getByRole('button', { name: new RegExp(`^${name}`) });
+
+/** The text of the file that a button gives. */
+export const download = async (page, name) => {
+  const file = page.waitForEvent('download');
+  await starting(page, name).click();
+  return readFileSync(await (await file).path(), 'utf8');
+};
+
+export const restoreFrom = async (page, text) => {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Restore from backup').click();
+  await (
+    await chooser
+  ).setFiles({
+    name: 'backup.json',
+    mimeType: 'text/plain',
+    buffer: Buffer.from(text),
+  });
+};
+
 export const enterPin = async (page, pin) => {
   for (const key of [...pin, 'Enter']) await button(page, key).click();
 };

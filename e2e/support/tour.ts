@@ -1,9 +1,15 @@
-import { button, enterPin, expect, tab } from './app';
+import {
+  button,
+  download,
+  enterPin,
+  expect,
+  restoreFrom,
+  starting,
+  tab,
+} from './app';
 
 /** Each leg calls `look(name)` on every screen and state that it passes. */
 
-const starting = (page, name) =>
-  page.getByRole('button', { name: new RegExp(`^${name}`) });
 const dialog = (page, name) => page.getByRole('dialog', { name, exact: true });
 const isWide = (page) => page.viewportSize().width >= 700;
 
@@ -135,14 +141,10 @@ const watchTheSky = async (page, look) => {
 
 const own = async (page, look) => {
   await button(page, 'Settings').click();
-  const download = page.waitForEvent('download');
-  await starting(page, 'Back up journal').click();
-  const backup = await (await download).path();
+  const backup = await download(page, 'Back up journal');
   await look('settings-backup');
   await page.clock.fastForward(5000);
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Restore from backup').click();
-  await (await chooser).setFiles(backup);
+  await restoreFrom(page, backup);
   await expect(button(page, 'Merge')).toBeVisible();
   await look('restore');
   await button(page, 'Cancel').click();

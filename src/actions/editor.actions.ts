@@ -108,6 +108,8 @@ export const abandonPage = (): void => {
 };
 
 export const closePage = async (): Promise<void> => {
+  // The first tap of a double tap is still waiting for the keyboard.
+  if (getState().isPaused) return;
   await finishWord();
   goBack();
 };

@@ -28,7 +28,7 @@ const endWith = async (
   const { draft, isEnding } = getState();
   if (!draft || isEnding) return;
   stopAutosave();
-  setState({ isEnding: true });
+  setState({ isEnding: true, isPaused: false });
   // Closing the Editor meanwhile clears `isEnding`.
   try {
     await task(draft);
@@ -44,7 +44,7 @@ const endWith = async (
 const turnIntoEntry = async (open: Draft): Promise<void> => {
   const draft = { ...open, updatedAt: new Date().toISOString() };
   // After a crash, a draft that equals its entry is known to be finished.
-  await keepDraft(draft);
+  if (!(await keepDraft(draft))) setState({ keeping: 'failed' });
   await saveEntry(stampWithMoon(draft));
   await dropDraft(draft.id).catch(() => undefined);
 };

@@ -2,6 +2,7 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
 import { formatClock, formatDay } from '@/helpers/time/format';
@@ -14,6 +15,7 @@ import {
   phoneTime,
 } from '@/helpers/time/wallTime';
 import { useHour12 } from '@/hooks/useHour12';
+import { useIsCovered } from '@/hooks/useIsCovered';
 import { useNow } from '@/hooks/useNow';
 import { colors } from '@/theme/colors';
 
@@ -42,6 +44,13 @@ export const Picker = ({
 }: PickerProps): ReactElement => {
   const hour12 = useHour12();
   const now = useNow();
+  const isCovered = useIsCovered();
+  // Android's picker is a window of its own, which would stay above the Lock.
+  useEffect(() => {
+    if (isCovered && Platform.OS === 'android')
+      void DateTimePickerAndroid.dismiss(mode);
+  }, [isCovered, mode]);
+
   const isDate = mode === 'date';
   const valueAt = (instant: number): string =>
     (isDate ? dayOf : clockOf)(phoneTime(instant));

@@ -70,8 +70,9 @@ export const useWritersPlace = (
   });
 
   useLayoutEffect(() => {
-    if (isAway) ref.current?.blur();
-    else comeBack();
+    if (!isAway) return comeBack();
+    ref.current?.blur();
+    frozenUntil.current = Infinity;
   }, [isAway, recall]);
 
   return {
@@ -84,7 +85,7 @@ export const useWritersPlace = (
       if (askField() || !draft) return;
       if (isFocused()) frozenUntil.current = 0;
       else {
-        // A correction that lands after the blur changed the word before the caret.
+        // A correction that lands as the field lets go changed the word before the caret.
         const grown = text.length - draft[field].length;
         const caret = caretAt(Math.max(0, draft.place[field].end + grown));
         recordPlace({ [field]: caret });

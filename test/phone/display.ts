@@ -22,3 +22,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100),
   };
 });
+
+// The router's test library puts this mock in Reanimated's place, and it lacks the hook.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () =>
+    jest.requireActual('../support/device').device.reducesMotion,
+}));

@@ -57,7 +57,9 @@ export const killApp = async () => {
   disk.before = () => Promise.reject(new Error('The process has ended.'));
   cleanup();
   await jest.advanceTimersByTimeAsync(10_000);
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   forgetEverything();
   disk.before = before;
 };
@@ -84,6 +86,24 @@ export const pressBack = async () => {
   );
   await settle();
 };
+
+export const button = (name) => screen.getByRole('button', { name });
+
+const wordsIn = (node) =>
+  typeof node === 'string' ? [node] : node.children.flatMap(wordsIn);
+
+/** A list that recycles its rows holds them in any order. */
+const rowOf = (node) => (node ? (node.props.index ?? rowOf(node.parent)) : 0);
+
+/** The text of each button of that name, in order. */
+export const buttons = (name) =>
+  screen
+    .queryAllByRole('button', { name })
+    .sort((a, b) => rowOf(a) - rowOf(b))
+    .map((node) => wordsIn(node).join(' '));
+
+/** Whether the text is on screen, and not under a sheet or the Lock. */
+export const sees = (text) => screen.queryAllByText(text).length > 0;
 
 export const press = async (name, role = 'button') => {
   fireEvent.press(screen.getByRole(role, { name }));

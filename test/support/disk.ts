@@ -8,6 +8,17 @@ export const disk = {
   reset() {
     Object.assign(disk, { values: new Map(), before: null, after: null });
   },
+  fail(failing, prefix = '') {
+    disk.before = (call, key = '') => {
+      if (call === failing && key.startsWith(prefix))
+        throw new Error('I/O error');
+    };
+  },
+  slow(prefix, milliseconds) {
+    disk.before = (_call, key) =>
+      key?.startsWith(prefix) &&
+      new Promise((resolve) => setTimeout(resolve, milliseconds));
+  },
   fill(values) {
     Object.entries(values).forEach(([key, text]) => disk.values.set(key, text));
   },

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { PHASE_PROMPTS } from '@/content/prompts';
 import { draftOf } from '@/helpers/journal/drafts';
 import { stampWithMoon } from '@/helpers/journal/entries';
+import { centreAngleOf } from '@/helpers/sky/moon';
+import { wallTimeAt } from '@/helpers/time/wallTime';
 import { DEFAULT_PREFERENCES } from '@/types/preferences';
 
 /** A Monday evening in Lisbon: Waxing Gibbous, 82%, in Gemini. */
@@ -76,3 +79,23 @@ export const LISBON = {
   tz: 'Europe/Lisbon',
   source: 'manual',
 };
+
+/** One of tonight's prompts. */
+export const PROMPT = PHASE_PROMPTS.find(
+  ({ id }) => id === 'prompt-cannot-be-hurried',
+);
+
+const NEW_MOON = Date.parse('2026-12-09T00:52:00Z');
+const CYCLE = 29.53059 * 86_400_000;
+
+/** Entries at one phase, a cycle apart, going back from last December. */
+export const entriesAt = (phaseName, count, ...emotions) =>
+  Array.from({ length: count }, (_, cyclesAgo) =>
+    anEntry({
+      entryAt: wallTimeAt(
+        NEW_MOON + (centreAngleOf(phaseName) / 360 - cyclesAgo) * CYCLE,
+        0,
+      ),
+      emotions: feeling(...emotions),
+    }),
+  );

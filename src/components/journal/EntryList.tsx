@@ -1,9 +1,9 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useEffect, useRef } from 'react';
 
 import { Heading } from '@/components/Heading';
+import type { ListHandle } from '@/components/VirtualList';
+import { VirtualList } from '@/components/VirtualList';
 import { formatDay } from '@/helpers/time/format';
 import { monthOf } from '@/helpers/time/wallTime';
 import type { Entry } from '@/types/entry';
@@ -12,8 +12,6 @@ import { EntryRow } from './EntryRow';
 
 // The foot clears the Write button.
 const PADDING = { paddingHorizontal: 16, paddingBottom: 88 };
-// Otherwise a new entry would be added above the top of the screen, out of sight.
-const LET_ROWS_SHIFT = { disabled: true };
 
 interface EntryListProps {
   entries: readonly Entry[];
@@ -35,9 +33,9 @@ export const EntryList = ({
   header,
   onOpen,
 }: EntryListProps): ReactElement => {
-  const list = useRef<FlashListRef<Entry>>(null);
+  const list = useRef<ListHandle>(null);
   useEffect(() => {
-    list.current?.scrollToTop();
+    list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [subject]);
 
   const opensMonth = (index: number): boolean =>
@@ -45,14 +43,12 @@ export const EntryList = ({
     monthOf(entries[index - 1]?.entryAt ?? '');
 
   return (
-    <FlashList
+    <VirtualList
       ref={list}
-      tabIndex={0}
       data={entries}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={PADDING}
-      maintainVisibleContentPosition={LET_ROWS_SHIFT}
       ListHeaderComponent={header}
       renderItem={({ item, index }) => (
         <>

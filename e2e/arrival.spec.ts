@@ -1,0 +1,45 @@
+import { anEntry } from '../test/support/fixtures';
+import {
+  button,
+  download,
+  expect,
+  openApp,
+  starting,
+  test,
+} from './support/app';
+
+test('without an entitlement every address leads to the Paywall, and export is in reach', async ({
+  page,
+}) => {
+  const entry = anEntry();
+  await openApp(page, { entitlement: null, entries: [entry] });
+  for (const url of [
+    '/journal',
+    '/editor',
+    `/entry/${entry.id}`,
+    '/events',
+    '/nowhere',
+    '/',
+  ]) {
+    await page.goto(url);
+    await expect(button(page, 'Start free trial')).toBeVisible();
+  }
+  await button(page, 'Settings').click();
+  expect(await download(page, 'Export as Markdown')).toContain(entry.body);
+});
+
+test('the browser’s position is named after the nearest city, in that place’s zone', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: -33.87, longitude: 151.21 });
+  await openApp(page);
+  await starting(page, 'Set location').click();
+  await button(page, 'Use my location').click();
+
+  await expect(page.getByText('Sydney', { exact: true })).toBeVisible();
+  await expect(
+    page.getByText('Tue 19 Jan, in Australia/Sydney time'),
+  ).toBeVisible();
+});
