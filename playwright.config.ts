@@ -1,6 +1,6 @@
-import { execSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './scripts/find-chromium';
 
 const port = Number(process.env.PORT ?? 4173);
 
@@ -18,13 +18,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Lisbon',
     actionTimeout: 20_000,
-    launchOptions: {
-      // Playwright does not search PATH.
-      executablePath: execSync(
-        'command -v chromium || command -v chromium-browser || command -v google-chrome',
-        { encoding: 'utf8' },
-      ).trim(),
-    },
+    launchOptions: { executablePath: findChromium() },
   },
   webServer: {
     command: `sirv dist/preview --single --dev --quiet --port ${port}`,

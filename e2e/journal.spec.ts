@@ -96,6 +96,7 @@ test('a double click on Save makes one entry, also with no connection', async ({
   context,
 }) => {
   await startWriting(page, 'Once|');
+  await page.waitForLoadState('networkidle');
   await context.setOffline(true);
   await button(page, 'Save').dblclick();
   await expect(page.getByText('Entry saved')).toBeVisible();

@@ -9,10 +9,12 @@ export const test = base.extend({
   page: async ({ page }, run) => {
     const faults = [];
     page.on('pageerror', (error) => faults.push(String(error)));
-    page.on(
-      'console',
-      (message) => message.type() === 'error' && faults.push(message.text()),
-    );
+    page.on('console', (message) => {
+      // The browser asks for the tab's icon by itself, also while a test has it offline.
+      const isBrowsers = message.location().url.endsWith('/favicon.ico');
+      if (message.type() === 'error' && !isBrowsers)
+        faults.push(message.text());
+    });
     page.on('request', (request) => {
       if (!/^(data:|(blob:)?http:\/\/localhost:)/.test(request.url()))
         faults.push(`Request to ${request.url()}`);

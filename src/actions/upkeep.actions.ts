@@ -4,6 +4,7 @@ import { removeExportedFiles } from '@/services/files.service';
 import { watchPresence } from '@/services/presence.service';
 import { breathe } from '@/services/scheduler.service';
 import { refreshSnapshot } from '@/services/snapshot.service';
+import { ignoreStrayClicks } from '@/services/system.service';
 import { useJournalStore } from '@/stores/journal.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
 import { useSubscriptionStore } from '@/stores/subscription.store';
@@ -31,6 +32,7 @@ export const startUpkeep = (): (() => void) => {
   const expiry = setInterval(checkExpiry, MINUTE);
   const stops = [
     () => clearInterval(expiry),
+    ignoreStrayClicks(),
     watchPresence((presence) => {
       void retryUnwritten();
       if (presence === 'active') catchUp();

@@ -16,7 +16,7 @@ import { SafeFrame } from './SafeFrame';
 interface DialogProps {
   title: string;
   message?: string;
-  /** In reading order, the way out first. */
+
   actions: ButtonProps[];
   /** Back, Escape or a tap beside the dialog. */
   onClose: () => void;

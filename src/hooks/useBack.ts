@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { interceptBack } from '@/services/back.service';
@@ -6,10 +7,11 @@ import { useIsCovered } from './useIsCovered';
 
 /** While the caller is on top, Back and Escape call `onBack` in place of leaving the screen. */
 export const useBack = (onBack: () => void): void => {
+  const path = usePathname();
   const isCovered = useIsCovered();
   const handle = useEffectEvent(onBack);
   useEffect(
-    () => (isCovered ? undefined : interceptBack(() => handle())),
-    [isCovered],
+    () => (isCovered ? undefined : interceptBack(path, () => handle())),
+    [isCovered, path],
   );
 };

@@ -55,7 +55,8 @@ export const useWritersPlace = (
     askField();
   };
 
-  const comeBack = useEffectEvent(() => {
+  // The request is passed in: inside memo(), React 19.2 keeps an effect event's first closure.
+  const comeBack = useEffectEvent((request: typeof recall) => {
     const place = useEditorStore.getState().draft?.place;
     if (!place || !ref.current) return;
     const takesFocus = place.focus === field;
@@ -65,12 +66,12 @@ export const useWritersPlace = (
       { selection: place[field], scroll: place.scroll },
       takesFocus,
     );
-    if (recall.showCaret && recall !== lastRecall.current) revealCaret();
-    lastRecall.current = recall;
+    if (request.showCaret && request !== lastRecall.current) revealCaret();
+    lastRecall.current = request;
   });
 
   useLayoutEffect(() => {
-    if (!isAway) return comeBack();
+    if (!isAway) return comeBack(recall);
     ref.current?.blur();
     frozenUntil.current = Infinity;
   }, [isAway, recall]);

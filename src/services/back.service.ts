@@ -1,7 +1,10 @@
 import { BackHandler } from 'react-native';
 
-/** Takes over Back until the returned function is called. The latest caller wins. */
-export const interceptBack = (onBack: () => void): (() => void) => {
+/** Takes over Back on the screen at that path, until the returned function is called. The latest caller wins. */
+export const interceptBack = (
+  _path: string,
+  onBack: () => void,
+): (() => void) => {
   const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
     onBack();
     return true;

@@ -1,6 +1,7 @@
 import type { interceptBack as nativeInterceptBack } from './back.service';
 
 interface Interceptor {
+  path: string;
   onBack: () => void;
   /** The history entry to return to, since a browser's Back cannot be cancelled. */
   entry: { state: unknown; url: string };
@@ -19,6 +20,11 @@ window.addEventListener(
   (event) => {
     const top = interceptors.at(-1);
     if (!top) return;
+    // The router is coming back to this screen from one that lay over it.
+    if (window.location.pathname === top.path) {
+      top.entry = currentEntry();
+      return;
+    }
     event.stopImmediatePropagation();
     window.history.pushState(top.entry.state, '', top.entry.url);
     top.onBack();
@@ -35,8 +41,8 @@ window.addEventListener(
   { capture: true },
 );
 
-export const interceptBack: typeof nativeInterceptBack = (onBack) => {
-  const interceptor = { onBack, entry: currentEntry() };
+export const interceptBack: typeof nativeInterceptBack = (path, onBack) => {
+  const interceptor = { path, onBack, entry: currentEntry() };
   interceptors.push(interceptor);
   return () => {
     interceptors = interceptors.filter((other) => other !== interceptor);

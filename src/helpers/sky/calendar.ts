@@ -9,14 +9,8 @@ import {
 } from '@/helpers/time/wallTime';
 import type { SkyEvent, SkyEventType } from '@/types/sky';
 
-import { eventsBetween } from './events';
+import { eventsBetween, PHASE_TYPES } from './events';
 import { phaseAngleAt } from './moon';
-
-const PHASE_TYPES: readonly SkyEventType[] = [
-  'new_moon',
-  'quarter',
-  'full_moon',
-];
 
 export interface CalendarDay {
   day: string;

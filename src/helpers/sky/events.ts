@@ -1,8 +1,20 @@
-import { DAY, FIRST_DAY, LAST_DAY } from '@/helpers/time/wallTime';
+import {
+  DAY,
+  FIRST_DAY,
+  LAST_DAY,
+  phoneDay,
+  phoneInstant,
+} from '@/helpers/time/wallTime';
 import type { SkyEvent, SkyEventType } from '@/types/sky';
 import { SKY_EVENT_TYPES } from '@/types/sky';
 
 import { EVENT_SOURCES } from './eventSources';
+
+export const PHASE_TYPES: readonly SkyEventType[] = [
+  'new_moon',
+  'quarter',
+  'full_moon',
+];
 
 // A day to spare at each end, so that the first and last dates are whole in every zone.
 const EARLIEST = Date.parse(FIRST_DAY) - DAY;
@@ -32,3 +44,15 @@ export const eventById = (id: string): SkyEvent | null => {
     null
   );
 };
+
+/** Seventeen days always hold two major phases. */
+export const nextEvents = (now: number): SkyEvent[] =>
+  eventsBetween(now, now + 17 * DAY).slice(0, 2);
+
+/** All but the Moon's phases, from the start of today. */
+export const eventsOfYearAhead = (now: number): SkyEvent[] =>
+  eventsBetween(
+    phoneInstant(phoneDay(now)),
+    now + 365 * DAY,
+    SKY_EVENT_TYPES.filter((type) => !PHASE_TYPES.includes(type)),
+  );

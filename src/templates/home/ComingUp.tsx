@@ -4,12 +4,8 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Heading } from '@/components/Heading';
-import { eventsBetween } from '@/helpers/sky/events';
-import { DAY } from '@/helpers/time/wallTime';
+import { nextEvents } from '@/helpers/sky/events';
 import { EventRow } from '@/templates/sky/EventRow';
-
-/** Long enough to hold two major phases. */
-const AHEAD = 17 * DAY;
 
 interface ComingUpProps {
   now: number;
@@ -25,10 +21,8 @@ export const ComingUp = ({ now }: ComingUpProps): ReactElement => (
         onPress={() => router.navigate('/events')}
       />
     </View>
-    {eventsBetween(now, now + AHEAD)
-      .slice(0, 2)
-      .map((event) => (
-        <EventRow key={event.id} event={event} />
-      ))}
+    {nextEvents(now).map((event) => (
+      <EventRow key={event.id} event={event} />
+    ))}
   </View>
 );

@@ -30,7 +30,7 @@ export const Inspiration = ({ isSheet }: InspirationProps): ReactElement => {
     <Animated.View style={[isSheet ? AS_SHEET : AS_PANE, dragStyle]}>
       <View
         ref={panel}
-        role={isSheet ? 'dialog' : 'complementary'}
+        role="dialog"
         aria-label="Inspiration"
         tabIndex={-1}
         onAccessibilityEscape={closeInspiration}

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
 
 import { changeFilters } from '@/actions/search.actions';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
 import { Choices } from '@/components/Choices';
 import { Column } from '@/components/Column';
 import { DateFilter } from '@/components/journal/DateFilter';
@@ -12,10 +12,14 @@ import { Sheet } from '@/components/Sheet';
 import { phaseLabel } from '@/helpers/sky/moon';
 import { capitalise } from '@/helpers/text/words';
 import { toggled } from '@/helpers/toggled';
+import { useFirstPaneWidth } from '@/hooks/useFirstPaneWidth';
 import { useSearchStore } from '@/stores/search.store';
 import { emotionColors } from '@/theme/colors';
 import { EMOTIONS } from '@/types/entry';
 import { PHASE_NAMES, ZODIAC_SIGNS } from '@/types/sky';
+
+/** Any narrower, and the four chips would not share a line. */
+const ROOM_FOR_ARROWS = 375;
 
 interface FilterChipProps {
   name: string;
@@ -30,6 +34,7 @@ const FilterChip = ({
   chosen,
   children,
 }: FilterChipProps): ReactElement => {
+  const hasRoom = useFirstPaneWidth() >= ROOM_FOR_ARROWS;
   const [isOpen, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   const [first = name, ...more] = chosen;
@@ -38,7 +43,7 @@ const FilterChip = ({
       <Chip
         label={more.length ? `${first} +${more.length}` : first}
         name={chosen.length ? `${name}: ${chosen.join(', ')}` : name}
-        icon="chevron-down"
+        icon={hasRoom ? 'chevron-down' : undefined}
         chosen={chosen.length > 0}
         onPress={() => setOpen(true)}
       />
@@ -59,13 +64,7 @@ export const FilterChips = (): ReactElement => {
     ({ filters }) => filters,
   );
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="-mx-4"
-      contentContainerClassName="gap-2 px-4"
-    >
+    <ChipRow>
       <FilterChip name="Dates" chosen={dates ? [dates.label] : []}>
         <DateFilter
           dates={dates}
@@ -98,6 +97,6 @@ export const FilterChips = (): ReactElement => {
           onPress={(value) => changeFilters({ signs: toggled(signs, value) })}
         />
       </FilterChip>
-    </ScrollView>
+    </ChipRow>
   );
 };

@@ -42,12 +42,13 @@ export const RestoreChoice = ({ backup }: RestoreChoiceProps): ReactElement => {
       message={`It holds ${inFile}${drafts}, and was made on ${formatDate(backup.exportedAt)}.`}
       onClose={dismissTransfer}
       actions={[
-        { label: 'Cancel', kind: 'plain', onPress: dismissTransfer },
+        // First, so that a double tap lands on the next question's Cancel.
         {
           label: 'Replace',
           kind: 'caution',
           onPress: () => setReplacing(true),
         },
+        { label: 'Cancel', kind: 'plain', onPress: dismissTransfer },
         { label: 'Merge', onPress: () => mergeBackup(backup) },
       ]}
     >
