@@ -1,9 +1,10 @@
 // Draws the pictures in assets/ from the app's own Moon.
-import { execSync } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 
 import { chromium } from '@playwright/test';
 import { build } from 'esbuild';
+
+import { findChromium } from './find-chromium.js';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
@@ -27,13 +28,7 @@ const { outputFiles } = await build({
   define: { global: 'window' },
 });
 
-const browser = await chromium.launch({
-  // Playwright does not search PATH.
-  executablePath: execSync(
-    'command -v chromium || command -v chromium-browser || command -v google-chrome',
-    { encoding: 'utf8' },
-  ).trim(),
-});
+const browser = await chromium.launch({ executablePath: findChromium() });
 const page = await browser.newPage();
 await page.setContent('<body style="margin: 0"><main></main></body>');
 await page.addScriptTag({ content: outputFiles[0].text });
