@@ -32,14 +32,31 @@ export const restorePlace: typeof native.restorePlace = (
   field.scrollTop = scroll;
 };
 
+/** A line to measure from: the first in view, unless it is covered or comes after the caret. */
+const lineAboveCaret = (
+  field: HTMLTextAreaElement,
+): { start: number; top: number } => {
+  const lineHeight = parseFloat(getComputedStyle(field).lineHeight);
+  const top = Math.ceil(field.scrollTop / lineHeight) * lineHeight;
+  const box = field.getBoundingClientRect();
+  const hit = document.caretPositionFromPoint?.(
+    field.matches(':dir(rtl)') ? box.right - 1 : box.left + 1,
+    box.top + top - field.scrollTop + lineHeight * 0.75,
+  );
+  return hit?.offsetNode === field && hit.offset < field.selectionEnd
+    ? { start: hit.offset, top }
+    : { start: 0, top: 0 };
+};
+
 /** A textarea does not say where its caret is drawn, so a twin is given the text up to it. */
 const caretBottom = (field: HTMLTextAreaElement): number => {
+  const { start, top } = lineAboveCaret(field);
   const twin = document.createElement('textarea');
   twin.className = field.className;
   twin.style.cssText = `position:fixed;visibility:hidden;overflow:hidden;height:0;min-height:0;padding-bottom:0;width:${field.clientWidth}px`;
-  twin.value = field.value.slice(0, field.selectionEnd);
+  twin.value = field.value.slice(start, field.selectionEnd);
   document.body.append(twin);
-  const bottom = twin.scrollHeight;
+  const bottom = top + twin.scrollHeight;
   twin.remove();
   return bottom;
 };
