@@ -3,6 +3,15 @@ interface Memory<Key, Answer> {
   set: (key: Key, answer: Answer) => unknown;
 }
 
+/** A memory that holds only the latest answer. */
+export const latestOnly = <Key, Answer>(): Memory<Key, Answer> => {
+  let latest = new Map<Key, Answer>();
+  return {
+    get: (key) => latest.get(key),
+    set: (key, answer) => (latest = new Map([[key, answer]])),
+  };
+};
+
 /** Works out each answer once. With a WeakMap, an answer lives as long as its key. */
 export const remember =
   <Key, Answer>(

@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { blankDraft } from '@/helpers/journal/drafts';
 import { momentAt } from '@/helpers/journal/entries';
 import { useEditorStore } from '@/stores/editor.store';
@@ -13,7 +11,5 @@ export const useDraft = <Part>(select: (draft: Draft) => Part): Part =>
   useEditorStore(({ draft }) => select(draft ?? NO_PAGE));
 
 /** The open draft's time, with the Moon of that time. */
-export const useDraftMoment = (): Moment => {
-  const entryAt = useDraft((draft) => draft.entryAt);
-  return useMemo(() => momentAt(entryAt), [entryAt]);
-};
+export const useDraftMoment = (): Moment =>
+  momentAt(useDraft((draft) => draft.entryAt));

@@ -1,3 +1,4 @@
+import { latestOnly, remember } from '@/helpers/remember';
 import { cycleNumber, lunarDetailsAt } from '@/helpers/sky/moon';
 import type { Emotion, Entry, Moment, Writing } from '@/types/entry';
 
@@ -38,10 +39,14 @@ export const writingOf = ({
   emotions,
 });
 
-export const momentAt = (entryAt: string): Moment => ({
-  entryAt,
-  ...lunarDetailsAt(instantOf({ entryAt })),
-});
+/** The Editor, Inspiration and Save all ask about the same time. */
+export const momentAt = remember(
+  (entryAt: string): Moment => ({
+    entryAt,
+    ...lunarDetailsAt(instantOf({ entryAt })),
+  }),
+  latestOnly(),
+);
 
 export const stampWithMoon = (writing: Writing): Entry => ({
   ...writingOf(writing),
