@@ -38,7 +38,11 @@ test.each([
       name.toUpperCase(),
     ),
   ],
+  ['spaces around names', clean.replace(/"(calm|manual)"/g, '" $1 "')],
+  ['a space between date and time', clean.replace(/(\d)T(\d)/g, '$1 $2')],
+  ['offsets with no colon', clean.replace(/\+00:00/g, '+0000')],
 ])('a backup saved again with %s restores the same', async (_case, text) => {
+  expect(text).not.toBe(clean);
   const backup = await read(text);
   expect(backup).toEqual(await read(clean));
   expect(backup.entries).toEqual(entries);
@@ -91,6 +95,12 @@ test.each([
   ['version', (backup) => (backup.version = 0)],
 ])('a bad %s is named', async (field, change) => {
   await expect(read(changed(change))).rejects.toThrow(`“${field}”`);
+});
+
+test('text pasted around a backup is named as the cause', async () => {
+  await expect(read(`My journal\n${clean}`)).rejects.toThrow(
+    'other text around the backup',
+  );
 });
 
 test('a file over 200 MB is refused before it is read', async () => {

@@ -54,6 +54,10 @@ const parseJson = (text: string): unknown => {
       throw new Refusal(
         'The file is cut off or damaged: it is not valid JSON.',
       );
+    if (text.includes('"exportedAt"'))
+      throw new Refusal(
+        'There is other text around the backup. Remove what lies outside its { and }.',
+      );
     return null;
   }
 };

@@ -25,17 +25,29 @@ const anyCaseOf = <Name extends string>(
   );
   return z.preprocess(
     (value) =>
-      (typeof value === 'string' && proper.get(value.toLowerCase())) || value,
+      (typeof value === 'string' && proper.get(value.trim().toLowerCase())) ||
+      value,
     z.literal(names),
   );
 };
 
 const id = z.string().min(1).max(100);
 
+/** Other tools write a space for the T, and an offset with no colon. */
+const timestamp = z
+  .string()
+  .trim()
+  .overwrite((time) =>
+    time.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  )
+  .pipe(entrySchema.shape.entryAt);
+
 export const backupEntrySchema = entrySchema.omit({ emotions: true }).extend({
   id,
   promptId: id.nullable(),
-  entryAt: entrySchema.shape.entryAt.transform((time) =>
+  createdAt: timestamp,
+  updatedAt: timestamp,
+  entryAt: timestamp.transform((time) =>
     time.endsWith('Z') ? phoneTime(Date.parse(time)) : time,
   ),
   phaseName: anyCaseOf(PHASE_NAMES),
@@ -51,7 +63,7 @@ export const backupEmotionSchema = entryEmotionSchema.extend({
 /** The file around its rows, which are checked one at a time. */
 export const backupSchema = z.object({
   version: z.literal(BACKUP_VERSION),
-  exportedAt: z.iso.datetime({ offset: true }),
+  exportedAt: timestamp,
   /** Part of the journal could not be read when the file was made. */
   incomplete: z.boolean().catch(false),
   entries: z.array(z.unknown()),
