@@ -6,7 +6,7 @@ const WITH_UNDO_MS = 6000;
 let timer: ReturnType<typeof setTimeout> | undefined;
 let shown = 0;
 
-export const hideToast = (): void => {
+const hideToast = (): void => {
   clearTimeout(timer);
   useToastStore.setState({ toast: null });
 };

@@ -16,7 +16,6 @@ import { SafeFrame } from './SafeFrame';
 interface DialogProps {
   title: string;
   message?: string;
-
   actions: ButtonProps[];
   /** Back, Escape or a tap beside the dialog. */
   onClose: () => void;

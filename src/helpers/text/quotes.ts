@@ -8,9 +8,9 @@ const MARK = '> ';
 
 export const asQuote = (text: string): string => MARK + text;
 
-export const isQuoteLine = (line: string): boolean => line.startsWith(MARK);
+const isQuoteLine = (line: string): boolean => line.startsWith(MARK);
 
-export const unquote = (line: string): string => line.slice(MARK.length);
+const unquote = (line: string): string => line.slice(MARK.length);
 
 export const linesOf = (text: string): string[] => text.split(/\r\n?|\n/);
 

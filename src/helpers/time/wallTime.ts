@@ -12,8 +12,7 @@ export const LAST_YEAR = 2100;
 export const FIRST_DAY = `${FIRST_YEAR}-01-01`;
 export const LAST_DAY = `${LAST_YEAR}-12-31`;
 
-export const twoDigits = (value: number): string =>
-  String(value).padStart(2, '0');
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 export const dayOf = (wallTime: string): string => wallTime.slice(0, 10);
 

@@ -22,7 +22,7 @@ export const ComingUp = ({ now }: ComingUpProps): ReactElement => (
       />
     </View>
     {nextEvents(now).map((event) => (
-      <EventRow key={event.id} event={event} />
+      <EventRow key={event.id} event={event} hasLinkBelow />
     ))}
   </View>
 );

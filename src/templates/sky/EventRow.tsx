@@ -13,11 +13,14 @@ import { WriteAbout } from './WriteAbout';
 interface EventRowProps {
   event: SkyEvent;
   datePattern?: string;
+  /** Keeps the link clear of a button that floats at the right. */
+  hasLinkBelow?: boolean;
 }
 
 export const EventRow = ({
   event,
   datePattern = 'ddd D MMM',
+  hasLinkBelow,
 }: EventRowProps): ReactElement => {
   const time = eventTime(event, useHour12(), datePattern);
   const note = eventNote(event, useLocation());
@@ -27,19 +30,24 @@ export const EventRow = ({
         <EventGlyph event={event} size={24} />
       </View>
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
           <View className="shrink">
             <AppText>{event.name}</AppText>
             <AppText variant="caption" tone="muted">
               {event.type === 'meteor_shower' ? `Peak ${time}` : time}
             </AppText>
           </View>
-          <WriteAbout id={event.id} />
+          {!hasLinkBelow && <WriteAbout id={event.id} />}
         </View>
         {note && (
           <AppText variant="caption" tone="muted">
             {note}
           </AppText>
+        )}
+        {hasLinkBelow && (
+          <View className="-my-2">
+            <WriteAbout id={event.id} />
+          </View>
         )}
       </View>
     </View>
