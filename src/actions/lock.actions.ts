@@ -14,6 +14,8 @@ const { getState, setState } = useLockStore;
 
 export const loadLock = async (): Promise<void> => {
   const pin = await readPin();
+  // Android may rebuild the screens and keep the stores, and the return then goes unheard.
+  setState({ isAway: false, leftAt: null });
   if (typeof pin === 'string') setState({ record: null, challenge: pin });
   else setState({ record: pin, challenge: pin && 'pin', hasOpened: !pin });
 };

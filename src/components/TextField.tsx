@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
 import { TextInput, View } from 'react-native';
 
+import { useIsCovered } from '@/hooks/useIsCovered';
 import { colors } from '@/theme/colors';
 
 import type { IconName } from './Icon';
@@ -28,6 +29,7 @@ export const TextField = ({
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
+      readOnly={useIsCovered()}
       className={`min-h-11 rounded-lg border border-line bg-field py-2 pr-3 text-[1rem] text-ink ${icon ? 'pl-11' : 'pl-3'}`}
       {...rest}
     />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { PressableProps } from 'react-native';
 import { Pressable } from 'react-native';
 
+import { useIsCovered } from '@/hooks/useIsCovered';
 import { spaceKeyProps } from '@/services/focus.service';
 
 interface TouchProps extends PressableProps {
@@ -12,12 +13,15 @@ interface TouchProps extends PressableProps {
 export const Touch = ({
   role = 'button',
   className = '',
+  onPress,
   ...rest
 }: TouchProps): ReactElement => (
   <Pressable
     role={role}
     className={`min-h-11 active:opacity-70 ${rest.disabled ? 'opacity-40' : ''} ${className}`}
-    {...(role !== 'button' && !rest.disabled && spaceKeyProps(rest.onPress))}
+    // A keyboard on Android reaches what lies under a sheet or the Lock.
+    onPress={useIsCovered() ? undefined : onPress}
+    {...(role !== 'button' && !rest.disabled && spaceKeyProps(onPress))}
     {...rest}
   />
 );

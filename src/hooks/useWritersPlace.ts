@@ -1,5 +1,5 @@
 import type { RefObject } from 'react';
-import { useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
 import { recordBlur, recordFocus, recordPlace } from '@/actions/place.actions';
@@ -10,6 +10,7 @@ import { readPlace, restorePlace, showCaret } from '@/services/caret.service';
 import { useEditorStore } from '@/stores/editor.store';
 
 import { useDraft } from './useDraft';
+import { useIsCovered } from './useIsCovered';
 
 /** How long a phone may go on reporting its own idea of the selection after taking focus. */
 const SETTLING_MS = 300;
@@ -22,7 +23,7 @@ type FieldProps = TextInputProps & { ref: RefObject<TextInput | null> };
  */
 export const useWritersPlace = (
   field: TextField,
-  isCovered: boolean,
+  isWaiting: boolean,
 ): FieldProps => {
   const ref = useRef<TextInput>(null);
   const frozenUntil = useRef(Infinity);
@@ -31,8 +32,13 @@ export const useWritersPlace = (
   const value = useDraft((draft) => draft[field]);
   const recall = useEditorStore((state) => state.recall);
   const isEnding = useEditorStore((state) => state.isEnding);
-  const isAway =
-    useEditorStore((state) => state.isPaused) || isEnding || isCovered;
+  const isPaused = useEditorStore((state) => state.isPaused);
+  const isCovered = useIsCovered();
+  const isAway = isPaused || isEnding || isCovered || isWaiting;
+  // A phone ignores focus() until the screen has slid in, but honours this.
+  const [autoFocus] = useState(
+    () => !isAway && useEditorStore.getState().draft?.place.focus === field,
+  );
 
   const isFocused = (): boolean => frozenUntil.current !== Infinity;
   const isFrozen = (): boolean => performance.now() < frozenUntil.current;
@@ -79,6 +85,7 @@ export const useWritersPlace = (
   return {
     ref,
     value,
+    autoFocus,
     readOnly: isEnding,
     onChangeText: (text) => {
       const { draft } = useEditorStore.getState();
@@ -104,6 +111,7 @@ export const useWritersPlace = (
       frozenUntil.current = 0;
     },
     onFocus: () => {
+      if (isCovered) return ref.current?.blur();
       if (frozenUntil.current) freezeBriefly();
       recordFocus(field);
     },

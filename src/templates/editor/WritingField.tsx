@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import type { TextInputProps } from 'react-native';
 import { TextInput } from 'react-native';
 
 import { moveToBody } from '@/actions/place.actions';
 import { LengthCounter } from '@/components/editor/LengthCounter';
 import type { TextField } from '@/helpers/journal/rules';
-import { useIsCovered } from '@/hooks/useIsCovered';
 import { useWritersPlace } from '@/hooks/useWritersPlace';
-import { useEditorStore } from '@/stores/editor.store';
 import { colors } from '@/theme/colors';
 
 const FIELDS: Record<TextField, TextInputProps> = {
@@ -40,18 +38,12 @@ export const WritingField = memo(function WritingField({
   field,
   isWaiting,
 }: WritingFieldProps): ReactElement {
-  const isCovered = useIsCovered() || isWaiting;
-  const input = useWritersPlace(field, isCovered);
-  // A phone ignores focus() until the screen has slid in, but honours this.
-  const [autoFocus] = useState(
-    () => !isCovered && useEditorStore.getState().draft?.place.focus === field,
-  );
+  const input = useWritersPlace(field, isWaiting);
   return (
     <>
       <TextInput
         {...FIELDS[field]}
         {...input}
-        autoFocus={autoFocus}
         autoComplete="off"
         placeholderTextColor={colors.muted}
         cursorColor={colors.link}
