@@ -13,8 +13,10 @@ import { useSubscriptionStore } from '@/stores/subscription.store';
 import { ScreenFrame } from './ScreenFrame';
 
 const EDITOR: NativeStackNavigationOptions = {
-  // A browser hides the screen under any other kind, which loses a list's scroll position.
-  presentation: Platform.OS === 'web' ? 'transparentModal' : 'fullScreenModal',
+  // Under any other kind, a browser loses a list's scroll position, and iOS
+  // takes the view that measures the safe area out of the window.
+  presentation:
+    Platform.OS === 'android' ? 'fullScreenModal' : 'transparentModal',
 };
 
 const SHEET: NativeStackNavigationOptions = {
