@@ -11,21 +11,17 @@ interface RecorderStore {
 }
 
 export const useRecorderStore = create<RecorderStore>(() => ({
-  permission: 'undetermined',
+  permission: 'granted',
   scheduled: [],
 }));
 
 const { getState, setState } = useRecorderStore;
 
-/** Keeps reminders in memory and shows none. Asked for permission, it says yes. */
+/** Keeps reminders in memory and shows none. It has permission until its switch takes that away. */
 export const recorder = marked<Notifier>({
   permission: async () => getState().permission,
 
-  async request() {
-    if (getState().permission === 'undetermined')
-      setState({ permission: 'granted' });
-    return getState().permission;
-  },
+  request: async () => getState().permission,
 
   schedule: async (reminder) =>
     setState(({ scheduled }) => ({ scheduled: [...scheduled, reminder] })),

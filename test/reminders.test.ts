@@ -4,7 +4,15 @@ import { Linking, Platform } from 'react-native';
 import { phoneTime } from '@/helpers/time/wallTime';
 import { SKY_EVENT_TYPES } from '@/types/sky';
 
-import { buttons, moveAppTo, openApp, press, sees, wait } from './support/app';
+import {
+  buttons,
+  moveAppTo,
+  openApp,
+  press,
+  restartApp,
+  sees,
+  wait,
+} from './support/app';
 import { textOf, write, writeEntry } from './support/editor';
 import { aDraft } from './support/fixtures';
 import { notifications } from './support/notifications';
@@ -97,6 +105,16 @@ test('the hint opens the system’s settings, and allowing it there starts the r
   await wait();
   expect(pending()).toHaveLength(60);
   expect(buttons('Enable in system settings')).toEqual([]);
+});
+
+test('one refusal still shows the hint after a restart', async () => {
+  notifications.willAllow = false;
+  await openApp({ url: '/settings' });
+  await press(/^Daily reminder/, 'switch');
+  await restartApp({ url: '/settings' });
+
+  expect(buttons('Enable in system settings')).toHaveLength(1);
+  expect(notifications.questions).toBe(1);
 });
 
 test('a plan that the system refuses is reported and can be tried again', async () => {

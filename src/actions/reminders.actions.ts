@@ -34,11 +34,17 @@ const currentPlan = (): Reminder[] =>
     usesHour12(),
   ).slice(0, MOST_PENDING);
 
+const isAnyOn = (): boolean => {
+  const { reminderTime, notifyTypes } = usePreferencesStore.getState().settings;
+  return reminderTime !== null || notifyTypes.length > 0;
+};
+
 const schedulePlan = async (): Promise<void> => {
   const { notifier } = edition;
   const permission = await notifier.permission();
   // After a first no, Android would still ask again. The no stands until the person changes it.
   if (permission !== 'undetermined') setState({ permission });
+  else if (isAnyOn()) setState({ permission: 'denied' });
   const isWanted =
     permission === 'granted' && useSubscriptionStore.getState().hasAccess;
   const plan = isWanted ? currentPlan() : [];
@@ -69,10 +75,8 @@ export const toggleSkyAlert = async (type: SkyEventType): Promise<void> => {
 
 /** Follows a change of settings. The first toggle that goes on, by hand or by a restore, asks for permission. */
 export const followSettings = async (): Promise<void> => {
-  const { reminderTime, notifyTypes } = usePreferencesStore.getState().settings;
-  const isAnyOn = reminderTime !== null || notifyTypes.length > 0;
   try {
-    if (isAnyOn && getState().permission === 'undetermined')
+    if (isAnyOn() && getState().permission === 'undetermined')
       setState({ permission: await edition.notifier.request() });
     await replanReminders();
   } catch {
