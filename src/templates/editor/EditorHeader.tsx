@@ -31,24 +31,22 @@ export const EditorHeader = ({ children }: EditorHeaderProps): ReactElement => {
   return (
     <View className="flex-row items-center gap-1 py-2 pl-1 pr-4">
       <IconButton icon="close" label="Close" onPress={closePage} />
-      <View className="flex-1 flex-row items-center justify-end">
+      <View className="flex-1 flex-row flex-wrap items-center justify-end">
         {children || (
-          <>
-            <AppText
-              variant="caption"
-              tone="muted"
-              className="flex-1 pl-11 text-center"
-            >
-              {STATUS[keeping]}
-            </AppText>
-            {keeping !== 'nothing' && (
-              <IconButton
-                icon="trash-can-outline"
-                label="Discard draft"
-                onPress={() => setDiscarding(true)}
-              />
-            )}
-          </>
+          <AppText
+            variant="caption"
+            tone="muted"
+            className="flex-1 pl-11 text-center"
+          >
+            {STATUS[keeping]}
+          </AppText>
+        )}
+        {keeping !== 'nothing' && (
+          <IconButton
+            icon="trash-can-outline"
+            label="Discard draft"
+            onPress={() => setDiscarding(true)}
+          />
         )}
       </View>
       <Button label="Save" disabled={isEnding} onPress={savePage} />
