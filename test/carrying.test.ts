@@ -86,6 +86,17 @@ test('beside an open pane, a word being corrected is settled before the quote go
   expect(button('Close inspiration')).toBeOnTheScreen();
 });
 
+test('a pane opens and closes with no command to the field, so the page does not scroll', async () => {
+  await openApp({ url: '/editor', width: 1024 });
+  await write('Reading| back');
+  keyboard.calls = [];
+  await press('Inspiration');
+  await press('Close inspiration');
+
+  expect(keyboard.calls).toEqual([]);
+  expect(keyboard.focusedName()).toBe(BODY);
+});
+
 test('a correction that arrives after the blur moves the caret with it', async () => {
   await writeThenInspire('I dont| know.');
   await type(BODY, 'I don’t know.');

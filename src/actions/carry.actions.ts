@@ -44,12 +44,13 @@ export const carry = async (
   carryAtOnce(carried);
 };
 
-export const openInspiration = (): void => {
-  useEditorStore.setState({ isInspiring: true });
-  returnToPlace();
+const showInspiration = (isInspiring: boolean): void => {
+  const { hasFocus, isPaused } = useEditorStore.getState();
+  useEditorStore.setState({ isInspiring });
+  // A field that kept its focus is left alone, since a phone would scroll it to the caret.
+  if (!hasFocus || isPaused) returnToPlace();
 };
 
-export const closeInspiration = (): void => {
-  useEditorStore.setState({ isInspiring: false });
-  returnToPlace();
-};
+export const openInspiration = (): void => showInspiration(true);
+
+export const closeInspiration = (): void => showInspiration(false);
