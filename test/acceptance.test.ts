@@ -143,6 +143,7 @@ test('8. Merge brings a deleted entry back without duplicates', async () => {
   await openApp({ entries });
   await press('Settings');
   await press(/^Back up journal/);
+  await press('I saved it');
   await press('Back');
   await press('Journal', 'tab');
   await press(/^Deleted/);

@@ -40,7 +40,16 @@ test('a backup has the published format, and Settings shows its date', async () 
     },
     settings: { reminderTime: null, notifyTypes: [], location: LISBON },
   });
+  await press('I saved it');
   expect(sees('Last backup made on 18 January 2027')).toBe(true);
+});
+
+test('a share sheet that was cancelled records no backup', async () => {
+  await openSettings();
+  await press(/^Back up journal/);
+  await press('Not yet');
+  await press('Export as JSON');
+  expect(sees('No backup yet')).toBe(true);
 });
 
 test('Merge leaves settings and drafts alone, even from a file that is called binary', async () => {

@@ -74,6 +74,11 @@ const gatherJournal = (): Exported => {
   };
 };
 
+export const recordBackup = async (lastBackupAt: string): Promise<void> => {
+  dismissTransfer();
+  await updatePreferences(() => ({ lastBackupAt }));
+};
+
 const shareJournal = async (
   kind: ExportKind,
   onProgress: OnProgress,
@@ -86,11 +91,11 @@ const shareJournal = async (
     { name, mimeType: format.mimeType },
     (write) => writeExport(format, exported, write, onProgress),
   );
-  if (format.restores && !exported.isIncomplete)
-    await updatePreferences(() => ({
-      lastBackupAt: new Date(exported.now).toISOString(),
-    }));
   if (outcome === 'saved') showToast(`Saved as ${name}`);
+  if (kind !== 'backup' || exported.isIncomplete) return;
+  const madeAt = new Date(exported.now).toISOString();
+  if (outcome === 'saved') await recordBackup(madeAt);
+  else useTransferStore.setState({ offeredAt: madeAt });
 };
 
 export const exportJournal = (

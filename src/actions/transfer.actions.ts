@@ -12,7 +12,7 @@ export const report = (title: string, message: string): void =>
   setState({ report: { title, message } });
 
 export const dismissTransfer = (): void =>
-  setState({ backup: null, heldBack: null, report: null });
+  setState({ backup: null, heldBack: null, offeredAt: null, report: null });
 
 export const reasonFor = (error: unknown, otherwise: string): string =>
   error instanceof Refusal ? error.message : otherwise;

@@ -11,6 +11,8 @@ interface TransferStore {
   backup: Backup | null;
   /** An export that was held back because part of the journal could not be read. */
   heldBack: ExportKind | null;
+  /** The time of a backup that went to the share sheet, until the person says whether they kept it. */
+  offeredAt: string | null;
   /** How the last one ended, when that is more than a toast can say. */
   report: { title: string; message: string } | null;
 }
@@ -19,5 +21,6 @@ export const useTransferStore = create<TransferStore>(() => ({
   work: null,
   backup: null,
   heldBack: null,
+  offeredAt: null,
   report: null,
 }));

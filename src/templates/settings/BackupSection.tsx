@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { exportJournal } from '@/actions/export.actions';
+import { exportJournal, recordBackup } from '@/actions/export.actions';
 import { chooseBackup } from '@/actions/restore.actions';
 import { dismissTransfer } from '@/actions/transfer.actions';
 import { Dialog } from '@/components/Dialog';
@@ -15,7 +15,7 @@ import { JournalNotice } from '@/templates/journal/JournalNotice';
 import { RestoreChoice } from './RestoreChoice';
 
 const TransferDialog = (): ReactElement | null => {
-  const { work, backup, heldBack, report } = useTransferStore();
+  const { work, backup, heldBack, offeredAt, report } = useTransferStore();
   if (work) return <ProgressDialog {...work} />;
   if (backup) return <RestoreChoice backup={backup} />;
   if (heldBack) {
@@ -30,6 +30,19 @@ const TransferDialog = (): ReactElement | null => {
             label: 'Export the rest',
             onPress: () => exportJournal(heldBack, true),
           },
+        ]}
+      />
+    );
+  }
+  if (offeredAt) {
+    return (
+      <Dialog
+        title="Did you save the backup?"
+        message="Earthshine cannot see where the file went, and keeps no copy."
+        onClose={dismissTransfer}
+        actions={[
+          { label: 'Not yet', kind: 'plain', onPress: dismissTransfer },
+          { label: 'I saved it', onPress: () => recordBackup(offeredAt) },
         ]}
       />
     );
