@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
 import { openEntry } from '@/actions/navigation.actions';
@@ -18,6 +18,8 @@ export const Journal = (): ReactElement => {
   const isWide = useIsWide();
   const [selectedId, select] = useState<string | null>(null);
   const selected = useEntry(selectedId);
+  // The tab answers its tap before the rows are drawn.
+  const hasRows = useDeferredValue(true, false);
   return (
     <Panes
       second={
@@ -33,10 +35,12 @@ export const Journal = (): ReactElement => {
         <SearchBox />
         <FilterChips />
       </View>
-      <JournalList
-        selectedId={isWide ? selectedId : null}
-        onOpen={isWide ? select : openEntry}
-      />
+      {hasRows && (
+        <JournalList
+          selectedId={isWide ? selectedId : null}
+          onOpen={isWide ? select : openEntry}
+        />
+      )}
     </Panes>
   );
 };
