@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useBack } from '@/hooks/useBack';
-import { useDialogFocus } from '@/hooks/useDialogFocus';
+import { useDialog } from '@/hooks/useDialog';
 
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
@@ -29,20 +28,15 @@ const DialogPanel = ({
   onClose,
   children,
 }: DialogProps): ReactElement => {
-  const panel = useDialogFocus();
-  useBack(onClose);
+  const panel = useDialog(title, onClose);
   return (
     <View className="flex-1 bg-black/70">
       <SafeFrame>
         <View className="flex-1 items-center justify-center p-4">
           <Backdrop onPress={onClose} />
           <View
-            ref={panel}
-            role="dialog"
+            {...panel}
             aria-modal
-            aria-label={title}
-            tabIndex={-1}
-            onAccessibilityEscape={onClose}
             className="w-full max-w-dialog shrink rounded-2xl border border-line bg-panel web:outline-none"
           >
             <Column className="gap-3 p-5">

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBack } from '@/hooks/useBack';
-import { useDialogFocus } from '@/hooks/useDialogFocus';
+import { useDialog } from '@/hooks/useDialog';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useSwipeDown } from '@/hooks/useSwipeDown';
 
@@ -35,9 +34,8 @@ export const SheetPanel = ({
 }: SheetProps): ReactElement => {
   const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
-  const panel = useDialogFocus();
+  const panel = useDialog(title, onClose);
   const { swipe, dragStyle } = useSwipeDown(!isWide, onClose);
-  useBack(onClose);
   return (
     <View className="flex-1 bg-black/60">
       <SafeFrame toBottomEdge={!isWide}>
@@ -56,12 +54,8 @@ export const SheetPanel = ({
             ]}
           >
             <View
-              ref={panel}
-              role="dialog"
+              {...panel}
               aria-modal
-              aria-label={title}
-              tabIndex={-1}
-              onAccessibilityEscape={onClose}
               className={`shrink grow bg-panel web:outline-none ${isWide ? 'rounded-2xl' : 'rounded-t-2xl'}`}
               style={{ paddingBottom: isWide ? 0 : bottom }}
             >

@@ -5,8 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { closeInspiration } from '@/actions/carry.actions';
 import { SheetHeader } from '@/components/SheetHeader';
-import { useBack } from '@/hooks/useBack';
-import { useDialogFocus } from '@/hooks/useDialogFocus';
+import { useDialog } from '@/hooks/useDialog';
 import { useSwipeDown } from '@/hooks/useSwipeDown';
 
 import { Library } from './Library';
@@ -22,18 +21,13 @@ interface InspirationProps {
 /** A plain view in the Editor's own tree, so that the text field is never remounted. */
 export const Inspiration = ({ isSheet }: InspirationProps): ReactElement => {
   const { bottom } = useSafeAreaInsets();
-  const panel = useDialogFocus(isSheet);
+  const panel = useDialog('Inspiration', closeInspiration, isSheet);
   const { swipe, dragStyle } = useSwipeDown(isSheet, closeInspiration);
-  useBack(closeInspiration);
 
   return (
     <Animated.View style={[isSheet ? AS_SHEET : AS_PANE, dragStyle]}>
       <View
-        ref={panel}
-        role="dialog"
-        aria-label="Inspiration"
-        tabIndex={-1}
-        onAccessibilityEscape={closeInspiration}
+        {...panel}
         className={`flex-1 border-line bg-panel web:outline-none ${isSheet ? 'rounded-t-2xl' : 'border-l'}`}
         style={{ paddingBottom: bottom }}
       >

@@ -7,8 +7,7 @@ import { Column } from '@/components/Column';
 import { Moon } from '@/components/moon/Moon';
 import { SafeFrame } from '@/components/SafeFrame';
 import { phaseAngleAt } from '@/helpers/sky/moon';
-import { useBack } from '@/hooks/useBack';
-import { useDialogFocus } from '@/hooks/useDialogFocus';
+import { useDialog } from '@/hooks/useDialog';
 import { useIsShort } from '@/hooks/useIsShort';
 import { useNow } from '@/hooks/useNow';
 import type { Challenge } from '@/stores/lock.store';
@@ -23,20 +22,12 @@ interface LockProps {
 export const Lock = ({ challenge }: LockProps): ReactElement => {
   const now = useNow();
   const isShort = useIsShort();
-  const panel = useDialogFocus();
   const [isResetting, setResetting] = useState(false);
   // Back must never reach the screens underneath.
-  useBack(() => BackHandler.exitApp());
+  const panel = useDialog('Lock', () => BackHandler.exitApp());
 
   return (
-    <View
-      ref={panel}
-      role="dialog"
-      aria-modal
-      aria-label="Lock"
-      tabIndex={-1}
-      className="flex-1 web:outline-none"
-    >
+    <View {...panel} aria-modal className="flex-1 web:outline-none">
       <SafeFrame>
         <Column className="items-center justify-center gap-3 p-4">
           {isResetting ? (

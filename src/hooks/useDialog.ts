@@ -1,0 +1,37 @@
+import type { RefObject } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { View, ViewProps } from 'react-native';
+
+import { focusPanel, rememberFocus } from '@/services/focus.service';
+
+import { useBack } from './useBack';
+
+type PanelProps = ViewProps & { ref: RefObject<View | null> };
+
+/**
+ * Props that make a view a dialog, which Back and Escape close. Focus moves to it
+ * as it opens, and back as it closes unless something else has taken it.
+ */
+export const useDialog = (
+  label: string,
+  onClose: () => void,
+  takesFocus = true,
+): PanelProps => {
+  const ref = useRef<View>(null);
+  const [focusOpener] = useState(rememberFocus);
+
+  useEffect(() => {
+    if (!takesFocus) return undefined;
+    focusPanel(ref.current);
+    return focusOpener;
+  }, [takesFocus, focusOpener]);
+  useBack(onClose);
+
+  return {
+    ref,
+    role: 'dialog',
+    'aria-label': label,
+    tabIndex: -1,
+    onAccessibilityEscape: onClose,
+  };
+};
