@@ -35,7 +35,7 @@ export const Button = ({
     <Touch
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-lg py-2 ${surface} ${className}`}
     >
       {icon && <Icon name={icon} size={20} tone={tone} />}

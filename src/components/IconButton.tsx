@@ -22,7 +22,7 @@ export const IconButton = ({
   <Touch
     aria-label={label}
     disabled={disabled}
-    onPress={() => onPress()}
+    onPress={onPress}
     className="w-11 items-center justify-center rounded-lg"
   >
     <Icon name={icon} size={size} />

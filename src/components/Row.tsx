@@ -29,7 +29,7 @@ export const Row = ({
     role={isOn === undefined ? 'button' : 'switch'}
     aria-checked={isOn}
     disabled={disabled}
-    onPress={() => onPress()}
+    onPress={onPress}
     className="flex-row items-center gap-3 py-2"
   >
     {icon && <Icon name={icon} />}

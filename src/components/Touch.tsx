@@ -6,6 +6,7 @@ import { useIsCovered } from '@/hooks/useIsCovered';
 import { spaceKeyProps } from '@/services/focus.service';
 
 interface TouchProps extends PressableProps {
+  /** Never given the event, which an action would take for its argument. */
   onPress: () => void;
 }
 
@@ -20,7 +21,7 @@ export const Touch = ({
     role={role}
     className={`min-h-11 active:opacity-70 ${rest.disabled ? 'opacity-40' : ''} ${className}`}
     // A keyboard on Android reaches what lies under a sheet or the Lock.
-    onPress={useIsCovered() ? undefined : onPress}
+    onPress={useIsCovered() ? undefined : () => onPress()}
     {...(role !== 'button' && !rest.disabled && spaceKeyProps(onPress))}
     {...rest}
   />

@@ -12,7 +12,7 @@ interface WriteButtonProps {
 export const WriteButton = ({ onPress }: WriteButtonProps): ReactElement => (
   <Touch
     aria-label="Write"
-    onPress={() => onPress()}
+    onPress={onPress}
     className="absolute bottom-4 right-4 flex-row items-center gap-2 rounded-full bg-action px-6 py-4"
   >
     <Icon name="pencil" tone="ink" />
