@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -29,10 +29,13 @@ export const Calendar = (): ReactElement => {
   const month = chosenMonth ?? monthOf(today);
   const day = chosenDay ?? (isWide ? today : null);
 
-  const openMonth = (next: string | null): void => {
-    setMonth(next);
-    setUnit('Month');
-  };
+  const openMonth = useCallback(
+    (next: string | null): void => {
+      setMonth(next);
+      setUnit('Month');
+    },
+    [setMonth, setUnit],
+  );
   const goToToday = (): void => {
     openMonth(null);
     setDay(null);
