@@ -4,6 +4,7 @@ import { isHonoured } from '@/helpers/subscription/access';
 import { DAY } from '@/helpers/time/wallTime';
 import type { Billing } from '@/services/billing.service';
 import { readCachedEntitlement } from '@/services/entitlement.service';
+import { pause } from '@/services/scheduler.service';
 import type { Entitlement } from '@/types/subscription';
 
 import { marked } from './marker';
@@ -35,8 +36,7 @@ const account = async (): Promise<Entitlement | null> => {
 
 const reach = async (): Promise<Behaviour> => {
   const { behaviour, delay } = useStandInStore.getState();
-  if (behaviour === 'Delay')
-    await new Promise((resolve) => setTimeout(resolve, delay));
+  if (behaviour === 'Delay') await pause(delay);
   return behaviour;
 };
 

@@ -3,16 +3,15 @@ import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 
 import { Moon } from '@/components/moon/Moon';
-import { litPath } from '@/helpers/sky/moonShape';
+import { litPath, MOON_VIEW_BOX } from '@/helpers/sky/moonShape';
 import { colors } from '@/theme/colors';
 import { moonColors } from '@/theme/moonColors';
 
 const CRESCENT = 52;
-const VIEW_BOX = '-100 -100 200 200';
 
 // Android keeps only the alpha of a notification's icon.
 const Stencil = ({ size }) => (
-  <svg width={size} height={size} viewBox={VIEW_BOX} fill="white">
+  <svg width={size} height={size} viewBox={MOON_VIEW_BOX} fill="white">
     <circle r={100} opacity={0.3} />
     <path d={litPath(CRESCENT + 10)} />
   </svg>
@@ -21,7 +20,7 @@ const Stencil = ({ size }) => (
 // On a home screen the seas would break up the crescent without this.
 const Glare = () => (
   <svg
-    viewBox={VIEW_BOX}
+    viewBox={MOON_VIEW_BOX}
     style={{ position: 'absolute', inset: 0, overflow: 'visible' }}
   >
     <path

@@ -12,13 +12,12 @@ import {
   encodeValue,
   listKeys,
   removeKeys,
+  SNAPSHOT_KEY,
   writeValue,
 } from './storage.service';
 
 /** Says only that a PIN is set. It is written before the record and removed after it. */
 const MARK_KEY = 'earthshine:lock';
-/** The widgets write this without the person having done anything. */
-const SNAPSHOT_KEY = 'earthshine:snapshot';
 
 /** About half a second without a JIT. */
 const ITERATIONS = 6000;

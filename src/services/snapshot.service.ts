@@ -1,9 +1,8 @@
 import { AppState } from 'react-native';
 
 import { isSouthern } from '@/helpers/sky/moonShape';
-import { phoneDay } from '@/helpers/time/wallTime';
+import { midnightAfter, phoneDay } from '@/helpers/time/wallTime';
 import { buildSnapshot } from '@/helpers/widgets/snapshot';
-import { midnightAfter } from '@/helpers/widgets/timeline';
 import type { Snapshot } from '@/types/snapshot';
 import { snapshotSchema } from '@/types/snapshot';
 
@@ -11,11 +10,10 @@ import { usesHour12 } from './locale.service';
 import { readPreferences } from './preferences.service';
 import { watchPresence } from './presence.service';
 import { breathe } from './scheduler.service';
-import { inTurn, readValue, writeValue } from './storage.service';
+import { inTurn, readValue, SNAPSHOT_KEY, writeValue } from './storage.service';
 
 type Listener = (snapshot: Snapshot) => void | Promise<void>;
 
-const KEY = 'earthshine:snapshot';
 /** Milliseconds that a launch or a return has to itself. */
 const HEAD_START = 2000;
 
@@ -29,7 +27,7 @@ const clockAt = (now: number): string =>
 
 /** Null when it is missing, damaged or cannot be read. */
 export const readSnapshot = (): Promise<Snapshot | null> =>
-  readValue(KEY, snapshotSchema).then(
+  readValue(SNAPSHOT_KEY, snapshotSchema).then(
     (stored) => (stored.state === 'sound' ? stored.value : null),
     () => null,
   );
@@ -39,7 +37,7 @@ export const watchSnapshot = (listener: Listener): void => {
   listeners.add(listener);
 };
 
-const store: Listener = (snapshot) => writeValue(KEY, snapshot);
+const store: Listener = (snapshot) => writeValue(SNAPSHOT_KEY, snapshot);
 
 /** A person can do nothing about a failure here, so it is tried again on their return. */
 const attempt = async (step: () => void | Promise<void>): Promise<void> => {
@@ -52,7 +50,7 @@ const attempt = async (step: () => void | Promise<void>): Promise<void> => {
 
 /** Works out the sky for the saved Location, stores it and tells the widgets. Never rejects. */
 export const refreshSnapshot = (now: number): Promise<void> =>
-  inTurn(KEY, () =>
+  inTurn(SNAPSHOT_KEY, () =>
     attempt(async () => {
       freshFor = clockAt(now);
       const { settings } = await readPreferences();

@@ -4,6 +4,9 @@ import type { ZodType } from 'zod';
 /** Every value is stored as `{ version, value }`. */
 const FORMAT_VERSION = 1;
 
+/** The one key that is written without the person having done anything. */
+export const SNAPSHOT_KEY = 'earthshine:snapshot';
+
 export type Stored<T> =
   | { state: 'sound'; value: T }
   | { state: 'missing' }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { RadialGradient, Stop } from 'react-native-svg';
 
+import { DEGREE } from '@/helpers/degree';
 import { MOON_RADIUS } from '@/helpers/sky/moonShape';
-
-import { DEGREE } from './globe';
 
 const WIDEST_DUSK = 0.42 * MOON_RADIUS;
 /** Lies beyond the terminator, so that a Full Moon is lit to its limb. */

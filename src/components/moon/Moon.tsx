@@ -3,7 +3,7 @@ import { memo, use } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { litPath, MOON_RADIUS } from '@/helpers/sky/moonShape';
+import { litPath, MOON_RADIUS, MOON_VIEW_BOX } from '@/helpers/sky/moonShape';
 import { moonColors } from '@/theme/moonColors';
 
 import { SouthernSky } from './hemisphere';
@@ -11,7 +11,6 @@ import { MoonFace } from './MoonFace';
 
 /** Below this size the seas would only smudge the phase. */
 const SMALLEST_FACE = 56;
-const VIEW_BOX = [-1, -1, 2, 2].map((radii) => radii * MOON_RADIUS).join(' ');
 
 interface MoonProps {
   phaseAngle: number;
@@ -21,7 +20,7 @@ interface MoonProps {
 /** Decoration: the phase is always named beside it. */
 export const Moon = memo(({ phaseAngle, size }: MoonProps): ReactElement => (
   <View aria-hidden>
-    <Svg width={size} height={size} viewBox={VIEW_BOX}>
+    <Svg width={size} height={size} viewBox={MOON_VIEW_BOX}>
       <G testID="moon" transform={`rotate(${use(SouthernSky) ? 180 : 0})`}>
         {size >= SMALLEST_FACE ? (
           <MoonFace phaseAngle={phaseAngle} />

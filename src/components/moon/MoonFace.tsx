@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useId } from 'react';
 import { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
+import { DEGREE } from '@/helpers/degree';
 import { litPath, MOON_RADIUS } from '@/helpers/sky/moonShape';
 import { moonColors } from '@/theme/moonColors';
 
 import { Daylight } from './Daylight';
-import { DEGREE } from './globe';
 import { reliefAt } from './relief';
 import { surfaceWashes } from './washes';
 

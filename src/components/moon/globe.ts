@@ -1,7 +1,6 @@
 import type { Patch, Place } from '@/content/moonSurface';
+import { DEGREE } from '@/helpers/degree';
 import { MOON_RADIUS } from '@/helpers/sky/moonShape';
-
-export const DEGREE = Math.PI / 180;
 
 export type Random = () => number;
 

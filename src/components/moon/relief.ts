@@ -1,7 +1,8 @@
 import type { Patch, Place } from '@/content/moonSurface';
 import { DEEP_CRATERS } from '@/content/moonSurface';
+import { DEGREE } from '@/helpers/degree';
 
-import { DEGREE, pathOf, seededRandom, times, travel } from './globe';
+import { pathOf, seededRandom, times, travel } from './globe';
 
 /** Degrees from the terminator at which the Sun is too high to cast shadows. */
 const SHADOW_REACH = 42;

@@ -7,9 +7,10 @@ import {
   RAY_SYSTEMS,
   SEAS,
 } from '@/content/moonSurface';
+import { DEGREE } from '@/helpers/degree';
 
 import type { Random } from './globe';
-import { DEGREE, pathOf, rimOf, seededRandom, times, travel } from './globe';
+import { pathOf, rimOf, seededRandom, times, travel } from './globe';
 
 /** A thin coat of paint. Several, each a little different, blur an edge without a filter. */
 interface Wash {

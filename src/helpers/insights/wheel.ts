@@ -1,3 +1,4 @@
+import { DEGREE } from '@/helpers/degree';
 import { primaryEmotionOf } from '@/helpers/journal/entries';
 import { entriesBetween } from '@/helpers/journal/order';
 import { DAY } from '@/helpers/time/wallTime';
@@ -20,16 +21,14 @@ export interface Point {
   y: number;
 }
 
-const RADIANS = Math.PI / 180;
-
 /** New is at the top, and the cycle runs clockwise. */
 export const pointAt = (phaseAngle: number, radius: number): Point => ({
-  x: Math.round(radius * Math.sin(phaseAngle * RADIANS)),
-  y: Math.round(-radius * Math.cos(phaseAngle * RADIANS)),
+  x: Math.round(radius * Math.sin(phaseAngle * DEGREE)),
+  y: Math.round(-radius * Math.cos(phaseAngle * DEGREE)),
 });
 
 export const angleAt = ({ x, y }: Point): number =>
-  (Math.atan2(x, -y) / RADIANS + 360) % 360;
+  (Math.atan2(x, -y) / DEGREE + 360) % 360;
 
 export const entriesOnWheel = (
   entries: readonly Entry[],

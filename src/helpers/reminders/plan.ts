@@ -1,6 +1,12 @@
 import { eventsBetween } from '@/helpers/sky/events';
 import { eventNote, eventTime } from '@/helpers/sky/eventText';
-import { addDays, DAY, phoneDay, phoneInstant } from '@/helpers/time/wallTime';
+import {
+  addDays,
+  DAY,
+  midnightAfter,
+  phoneDay,
+  phoneInstant,
+} from '@/helpers/time/wallTime';
 import type { Entry } from '@/types/entry';
 import type { Settings } from '@/types/preferences';
 import type { Reminder } from '@/types/reminders';
@@ -16,7 +22,7 @@ export const isDailyReminder = (id: string): boolean => id.startsWith(DAILY);
 
 const wasWrittenOn = (entries: readonly Entry[], day: string): boolean => {
   const from = phoneInstant(day, MORNING);
-  const to = phoneInstant(addDays(day, 1));
+  const to = midnightAfter(day);
   return entries.some(({ createdAt }) => {
     const instant = Date.parse(createdAt);
     return instant >= from && instant < to;

@@ -3,6 +3,7 @@ import {
   addDays,
   FIRST_DAY,
   LAST_DAY,
+  midnightAfter,
   monthOf,
   phoneDay,
   phoneInstant,
@@ -33,8 +34,7 @@ export const eventsDated = (
   first: string,
   last: string,
   types?: readonly SkyEventType[],
-): SkyEvent[] =>
-  eventsBetween(phoneInstant(first), phoneInstant(addDays(last, 1)), types);
+): SkyEvent[] => eventsBetween(phoneInstant(first), midnightAfter(last), types);
 
 const angleAt = remember(phaseAngleAt);
 

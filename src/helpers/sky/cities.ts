@@ -1,3 +1,4 @@
+import { DEGREE } from '@/helpers/degree';
 import { fold, searchTerms } from '@/helpers/text/fold';
 
 export interface City {
@@ -63,7 +64,7 @@ export const nearestCity = (
   lat: number,
   lon: number,
 ): City => {
-  const narrowing = Math.cos((lat * Math.PI) / 180);
+  const narrowing = Math.cos(lat * DEGREE);
   let nearest = cities[0];
   let least = Infinity;
   for (const city of cities) {

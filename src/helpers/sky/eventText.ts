@@ -14,7 +14,7 @@ const WORLDWIDE = 'Listed for the whole world; it may not show where you are.';
 
 /** `Fri 22 Jan 2027, 12:18`, on the phone's clock. */
 export const eventTime = (
-  { peak }: SkyEvent,
+  { peak }: Pick<SkyEvent, 'peak'>,
   hour12: boolean,
   datePattern = 'ddd D MMM YYYY',
 ): string => formatMoment(nearestMinute(phoneTime(peak)), datePattern, hour12);

@@ -1,5 +1,6 @@
 import { EclipticGeoMoon, KM_PER_AU, MoonPhase } from 'astronomy-engine';
 
+import { DEGREE } from '@/helpers/degree';
 import { remember } from '@/helpers/remember';
 import { DAY } from '@/helpers/time/wallTime';
 import type { LunarDetails, MajorPhase, PhaseName } from '@/types/sky';
@@ -39,7 +40,7 @@ export const lunarDetailsAt = (instant: number): LunarDetails => {
   return {
     phaseAngle,
     phaseName: phaseNameOf(phaseAngle),
-    illumination: (1 - Math.cos((phaseAngle * Math.PI) / 180)) / 2,
+    illumination: (1 - Math.cos(phaseAngle * DEGREE)) / 2,
     moonSign: ZODIAC_SIGNS[Math.floor(longitude / 30) % ZODIAC_SIGNS.length],
   };
 };

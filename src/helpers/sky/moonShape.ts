@@ -1,6 +1,10 @@
+import { DEGREE } from '@/helpers/degree';
 import type { Settings } from '@/types/preferences';
 
 export const MOON_RADIUS = 100;
+export const MOON_VIEW_BOX = [-1, -1, 2, 2]
+  .map((radii) => radii * MOON_RADIUS)
+  .join(' ');
 
 /** South of the equator the Moon is seen the other way up. */
 export const isSouthern = ({ location }: Settings): boolean =>
@@ -11,7 +15,7 @@ export const isSouthern = ({ location }: Settings): boolean =>
  * It runs down the bright limb and back up the terminator, which is half an ellipse.
  */
 export const litPath = (phaseAngle: number): string => {
-  const radians = (phaseAngle * Math.PI) / 180;
+  const radians = phaseAngle * DEGREE;
   const litSide = Math.sin(radians) >= 0 ? 1 : -1;
   const terminatorX = litSide * MOON_RADIUS * Math.cos(radians);
   return [

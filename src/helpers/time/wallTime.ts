@@ -58,3 +58,7 @@ export const phoneInstant = (day: string, clock = '00:00'): number => {
   const [hours, minutes] = clock.split(':').map(Number);
   return new Date(year, month - 1, date, hours, minutes).getTime();
 };
+
+/** The instant at which a day ends on the phone's clock. */
+export const midnightAfter = (day: string): number =>
+  phoneInstant(addDays(day, 1));

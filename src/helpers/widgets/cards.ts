@@ -1,13 +1,8 @@
+import { eventTime } from '@/helpers/sky/eventText';
 import { phaseLabel } from '@/helpers/sky/moon';
 import { formatShare } from '@/helpers/text/words';
-import { formatDay, formatMoment } from '@/helpers/time/format';
-import { nearestMinute } from '@/helpers/time/nearestMinute';
-import {
-  DAY,
-  phoneDay,
-  phoneInstant,
-  phoneTime,
-} from '@/helpers/time/wallTime';
+import { formatDay } from '@/helpers/time/format';
+import { DAY, phoneDay, phoneInstant } from '@/helpers/time/wallTime';
 import type {
   Snapshot,
   SnapshotDay,
@@ -43,9 +38,6 @@ const moonIn = ({ isSouthern }: Sky, phaseAngle: number): WidgetMoon => ({
   turn: isSouthern ? 180 : 0,
 });
 
-const timeOf = ({ peak }: SnapshotEvent, { hour12 }: Sky): string =>
-  formatMoment(nearestMinute(phoneTime(peak)), DATE, hour12);
-
 /** In calendar days, so that it holds from one midnight to the next. */
 const countdownTo = ({ peak }: SnapshotEvent, { today }: Sky): string => {
   const days = (Date.parse(phoneDay(peak)) - Date.parse(today.day)) / DAY;
@@ -70,7 +62,7 @@ const CONTENTS: Record<WidgetName, (sky: Sky) => Omit<WidgetCard, 'title'>> = {
       .slice(0, 1)
       .map((fullMoon) => ({
         headline: countdownTo(fullMoon, sky),
-        detail: timeOf(fullMoon, sky),
+        detail: eventTime(fullMoon, sky.hour12, DATE),
       })),
   }),
 
@@ -95,7 +87,7 @@ const CONTENTS: Record<WidgetName, (sky: Sky) => Omit<WidgetCard, 'title'>> = {
       .slice(0, LIST_ROWS)
       .map((event) => ({
         headline: event.name,
-        detail: timeOf(event, sky),
+        detail: eventTime(event, sky.hour12, DATE),
         countdown: countdownTo(event, sky),
       })),
   }),

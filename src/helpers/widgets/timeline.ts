@@ -1,11 +1,7 @@
-import { addDays, phoneInstant } from '@/helpers/time/wallTime';
+import { midnightAfter } from '@/helpers/time/wallTime';
 import type { Snapshot, WidgetCard, WidgetName } from '@/types/snapshot';
 
 import { cardAt } from './cards';
-
-/** The instant at which a day ends on the phone's clock. */
-export const midnightAfter = (day: string): number =>
-  phoneInstant(addDays(day, 1));
 
 /** Each card that a widget shows from now on. The last asks for the app to be opened. */
 export const timelineOf = (

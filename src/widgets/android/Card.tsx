@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { TextWidgetStyle } from 'react-native-android-widget';
 import { FlexWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
 
-import { litPath, MOON_RADIUS } from '@/helpers/sky/moonShape';
+import { litPath, MOON_RADIUS, MOON_VIEW_BOX } from '@/helpers/sky/moonShape';
 import { spokenCard } from '@/helpers/widgets/cards';
 import { colors } from '@/theme/colors';
 import type { WidgetCard, WidgetMoon } from '@/types/snapshot';
@@ -24,7 +24,7 @@ const LINE = { width: 'match_parent', flexDirection: 'row' } as const;
 const REST = { width: 0, flex: 1 };
 
 const moonSvg = ({ phaseAngle, turn }: WidgetMoon): string =>
-  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${[-1, -1, 2, 2].map((radii) => radii * MOON_RADIUS).join(' ')}">
+  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${MOON_VIEW_BOX}">
     <circle r="${MOON_RADIUS}" fill="${colors.raised}"/>
     <path d="${litPath(phaseAngle)}" fill="${colors.moon}" transform="rotate(${turn})"/>
   </svg>`;
