@@ -4,19 +4,13 @@ import { View } from 'react-native';
 
 import { closePage } from '@/actions/editor.actions';
 import { discardPage, savePage } from '@/actions/save.actions';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Confirmation } from '@/components/Confirmation';
 import { IconButton } from '@/components/IconButton';
 import { useDraft } from '@/hooks/useDraft';
 import { useEditorStore } from '@/stores/editor.store';
 
-const STATUS = {
-  nothing: '',
-  pending: 'Draft',
-  kept: 'Draft saved',
-  failed: 'Draft not saved',
-};
+import { DraftStatus } from './DraftStatus';
 
 interface EditorHeaderProps {
   /** Tools that take the place of the draft's status when the page is short of room. */
@@ -24,7 +18,7 @@ interface EditorHeaderProps {
 }
 
 export const EditorHeader = ({ children }: EditorHeaderProps): ReactElement => {
-  const keeping = useEditorStore((state) => state.keeping);
+  const hasDraft = useEditorStore(({ keeping }) => keeping !== 'nothing');
   const isEnding = useEditorStore((state) => state.isEnding);
   const isEdit = useDraft((draft) => draft.isEdit);
   const [isDiscarding, setDiscarding] = useState(false);
@@ -32,16 +26,8 @@ export const EditorHeader = ({ children }: EditorHeaderProps): ReactElement => {
     <View className="flex-row items-center gap-1 py-2 pl-1 pr-4">
       <IconButton icon="close" label="Close" onPress={closePage} />
       <View className="flex-1 flex-row flex-wrap items-center justify-end">
-        {children || (
-          <AppText
-            variant="caption"
-            tone="muted"
-            className="flex-1 pl-11 text-center"
-          >
-            {STATUS[keeping]}
-          </AppText>
-        )}
-        {keeping !== 'nothing' && (
+        {children || <DraftStatus />}
+        {hasDraft && (
           <IconButton
             icon="trash-can-outline"
             label="Discard draft"

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { closeInspiration, openInspiration } from '@/actions/carry.actions';
+import { openInspiration } from '@/actions/carry.actions';
 import { returnToPlace } from '@/actions/place.actions';
 import { keepMoment } from '@/actions/writing.actions';
-import { Backdrop } from '@/components/Backdrop';
 import { IconButton } from '@/components/IconButton';
 import { useIsWide } from '@/hooks/useIsWide';
 import { textScale } from '@/services/locale.service';
@@ -14,6 +12,7 @@ import { useEditorStore } from '@/stores/editor.store';
 import { Inspiration } from '@/templates/inspiration/Inspiration';
 import { ToastOutlet } from '@/templates/ToastOutlet';
 
+import { EditorFoot } from './EditorFoot';
 import { EditorHeader } from './EditorHeader';
 import { EditorProblem } from './EditorProblem';
 import type { Tool } from './EditorToolbar';
@@ -21,7 +20,7 @@ import { EditorToolbar } from './EditorToolbar';
 import { EmotionsSheet } from './EmotionsSheet';
 import { MoonBar } from './MoonBar';
 import { ResumedNote } from './ResumedNote';
-import { WritingField } from './WritingField';
+import { Writing } from './Writing';
 
 /** Below this height, as above a small phone's keyboard, the tools move into the header. */
 const ROOM_FOR_TOOLS = 420;
@@ -30,17 +29,16 @@ const ROOM_FOR_SHEET_AND_MOON = 740;
 
 export const EditorPage = (): ReactElement => {
   const isWide = useIsWide();
-  const { bottom } = useSafeAreaInsets();
   const [fontScale] = useState(textScale);
   const [height, setHeight] = useState(useWindowDimensions().height);
   const [isDating, setDating] = useState(false);
   const [isFeeling, setFeeling] = useState(false);
-  const isInspiring = useEditorStore((state) => state.isInspiring);
 
-  const hasSheet = isInspiring && !isWide;
   const isCramped = height < ROOM_FOR_TOOLS * fontScale;
-  const hasRoomForMoon =
-    !isCramped && (!hasSheet || height >= ROOM_FOR_SHEET_AND_MOON * fontScale);
+  const fitsBoth = isWide || height >= ROOM_FOR_SHEET_AND_MOON * fontScale;
+  const hasRoomForMoon = useEditorStore(
+    ({ isInspiring }) => !isCramped && (fitsBoth || !isInspiring),
+  );
 
   const date: Tool = {
     label: 'Date and time',
@@ -88,19 +86,16 @@ export const EditorPage = (): ReactElement => {
             )}
             <ResumedNote />
           </ScrollView>
-          <View className="min-h-28 flex-1">
-            <WritingField field="title" isWaiting={hasSheet} />
-            <WritingField field="body" isWaiting={hasSheet} />
-            {hasSheet && <Backdrop onPress={closeInspiration} />}
-          </View>
+          <Writing />
           <ToastOutlet />
         </View>
-        {!isCramped && !hasSheet && (
-          <EditorToolbar emotions={emotions} inspiration={inspiration} />
-        )}
-        {!hasSheet && <View className="bg-panel" style={{ height: bottom }} />}
+        <EditorFoot>
+          {!isCramped && (
+            <EditorToolbar emotions={emotions} inspiration={inspiration} />
+          )}
+        </EditorFoot>
       </View>
-      {isInspiring && <Inspiration isSheet={!isWide} />}
+      <Inspiration />
       {isFeeling && <EmotionsSheet onClose={() => setFeeling(false)} />}
     </View>
   );

@@ -21,16 +21,14 @@ export const EditorToolbar = ({
   emotions,
   inspiration,
 }: EditorToolbarProps): ReactElement => (
-  <View className="bg-panel">
-    <View className="w-full max-w-page self-center px-4 pb-2 pt-1">
-      <RecordedEmotions
-        emotions={useDraft((draft) => draft.emotions)}
-        onPress={emotions.onPress}
-      />
-      <View className="flex-row flex-wrap gap-2 pt-1">
-        <Button kind="plain" className="grow" {...emotions} />
-        <Button kind="plain" className="grow" {...inspiration} />
-      </View>
+  <View className="w-full max-w-page self-center px-4 pb-2 pt-1">
+    <RecordedEmotions
+      emotions={useDraft((draft) => draft.emotions)}
+      onPress={emotions.onPress}
+    />
+    <View className="flex-row flex-wrap gap-2 pt-1">
+      <Button kind="plain" className="grow" {...emotions} />
+      <Button kind="plain" className="grow" {...inspiration} />
     </View>
   </View>
 );

@@ -6,20 +6,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { closeInspiration } from '@/actions/carry.actions';
 import { SheetHeader } from '@/components/SheetHeader';
 import { useDialog } from '@/hooks/useDialog';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useSwipeDown } from '@/hooks/useSwipeDown';
+import { useEditorStore } from '@/stores/editor.store';
 
 import { Library } from './Library';
 
 const AS_SHEET = { height: '60%' } as const;
 const AS_PANE = { width: '44%', maxWidth: 380 } as const;
 
-interface InspirationProps {
-  /** A sheet under the writing, or else a pane beside it that stays open. */
-  isSheet: boolean;
-}
-
-/** A plain view in the Editor's own tree, so that the text field is never remounted. */
-export const Inspiration = ({ isSheet }: InspirationProps): ReactElement => {
+/** A sheet under the writing, or on wide screens a pane beside it that stays open. */
+const Panel = (): ReactElement => {
+  const isSheet = !useIsWide();
   const { bottom } = useSafeAreaInsets();
   const panel = useDialog('Inspiration', closeInspiration, isSheet);
   const { swipe, dragStyle } = useSwipeDown(isSheet, closeInspiration);
@@ -43,3 +41,7 @@ export const Inspiration = ({ isSheet }: InspirationProps): ReactElement => {
     </Animated.View>
   );
 };
+
+/** A plain view in the Editor's own tree, so that the text field is never remounted. */
+export const Inspiration = (): ReactElement | null =>
+  useEditorStore((state) => state.isInspiring) ? <Panel /> : null;
