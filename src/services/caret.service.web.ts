@@ -51,10 +51,11 @@ const lineAboveCaret = (
 /** A textarea does not say where its caret is drawn, so a twin is given the text up to it. */
 const caretBottom = (field: HTMLTextAreaElement): number => {
   const { start, top } = lineAboveCaret(field);
-  const twin = document.createElement('textarea');
+  const twin = document.createElement('div');
   twin.className = field.className;
-  twin.style.cssText = `position:fixed;visibility:hidden;overflow:hidden;height:0;min-height:0;padding-bottom:0;width:${field.clientWidth}px`;
-  twin.value = field.value.slice(start, field.selectionEnd);
+  twin.style.cssText = `position:fixed;visibility:hidden;white-space:pre-wrap;overflow-wrap:break-word;padding-bottom:0;width:${field.clientWidth}px`;
+  // The line break gives an empty last line its height.
+  twin.textContent = `${field.value.slice(start, field.selectionEnd)}\n`;
   document.body.append(twin);
   const bottom = top + twin.scrollHeight;
   twin.remove();
