@@ -13,28 +13,21 @@ import {
 } from './support/app';
 import {
   body,
+  carry,
   expectPlace,
   frames,
+  inspire,
   placeIn,
   pressTimes,
+  QUOTE,
   startInLongEntry,
   startWriting,
   typeInView,
 } from './support/editor';
 
-const QUOTE = `> ${PROMPT.text}`;
 const OTHER =
   'Replay a recent conversation and rewrite just one of your lines.';
 
-const inspire = async (page) => {
-  await button(page, 'Inspiration').click();
-  await expect(button(page, 'Close inspiration')).toBeVisible();
-};
-const carry = async (page, text = PROMPT.text) => {
-  if (!(await button(page, 'Close inspiration').isVisible()))
-    await inspire(page);
-  await button(page, text).click();
-};
 const withoutBreaks = (text) => text.replace(/\n/g, '');
 
 const WAYS_OUT = {

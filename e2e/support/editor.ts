@@ -1,4 +1,4 @@
-import { aDraft } from '../../test/support/fixtures';
+import { aDraft, PROMPT } from '../../test/support/fixtures';
 import { button, expect, openApp } from './app';
 
 export const body = (page) => page.getByLabel('Entry text');
@@ -68,4 +68,17 @@ export const startInLongEntry = async (page) => {
   await body(page).click({ position: { x: 120, y: 90 } });
   await frames(page);
   return placeIn(page);
+};
+
+export const QUOTE = `> ${PROMPT.text}`;
+
+export const inspire = async (page) => {
+  await button(page, 'Inspiration').click();
+  await expect(button(page, 'Close inspiration')).toBeVisible();
+};
+
+export const carry = async (page, text = PROMPT.text) => {
+  if (!(await button(page, 'Close inspiration').isVisible()))
+    await inspire(page);
+  await button(page, text).click();
 };

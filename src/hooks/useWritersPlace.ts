@@ -7,9 +7,9 @@ import { changeText } from '@/actions/writing.actions';
 import { caretAt } from '@/helpers/journal/drafts';
 import type { TextField } from '@/helpers/journal/rules';
 import { readPlace, restorePlace, showCaret } from '@/services/caret.service';
+import { showText, textProps } from '@/services/fieldText.service';
 import { useEditorStore } from '@/stores/editor.store';
 
-import { useDraft } from './useDraft';
 import { useIsCovered } from './useIsCovered';
 
 /** How long a phone may go on reporting its own idea of the selection after taking focus. */
@@ -23,13 +23,13 @@ type FieldProps = TextInputProps & { ref: RefObject<TextInput | null> };
  */
 export const useWritersPlace = (
   field: TextField,
+  text: string,
   isWaiting: boolean,
 ): FieldProps => {
   const ref = useRef<TextInput>(null);
   const frozenUntil = useRef(Infinity);
   const lastRecall = useRef<unknown>(null);
   const lastSize = useRef({ width: 0, height: 0 });
-  const value = useDraft((draft) => draft[field]);
   const recall = useEditorStore((state) => state.recall);
   const isEnding = useEditorStore((state) => state.isEnding);
   const isPaused = useEditorStore((state) => state.isPaused);
@@ -77,6 +77,11 @@ export const useWritersPlace = (
   });
 
   useLayoutEffect(() => {
+    const focus = useEditorStore.getState().draft?.place.focus;
+    if (ref.current) showText(ref.current, text, !isAway && focus === field);
+  }, [field, isAway, text]);
+
+  useLayoutEffect(() => {
     if (!isAway) return comeBack(recall);
     ref.current?.blur();
     frozenUntil.current = Infinity;
@@ -84,17 +89,17 @@ export const useWritersPlace = (
 
   return {
     ref,
-    value,
+    ...textProps(text),
     autoFocus,
     readOnly: isEnding,
-    onChangeText: (text) => {
+    onChangeText: (typed) => {
       const { draft } = useEditorStore.getState();
-      changeText(field, text);
+      changeText(field, typed);
       if (askField() || !draft) return;
       if (isFocused()) frozenUntil.current = 0;
       else {
         // A correction that lands as the field lets go changed the word before the caret.
-        const grown = text.length - draft[field].length;
+        const grown = typed.length - draft[field].length;
         const caret = caretAt(Math.max(0, draft.place[field].end + grown));
         recordPlace({ [field]: caret });
       }

@@ -6,6 +6,7 @@ import { TextInput } from 'react-native';
 import { moveToBody } from '@/actions/place.actions';
 import { LengthCounter } from '@/components/editor/LengthCounter';
 import type { TextField } from '@/helpers/journal/rules';
+import { useDraft } from '@/hooks/useDraft';
 import { useWritersPlace } from '@/hooks/useWritersPlace';
 import { colors } from '@/theme/colors';
 
@@ -38,7 +39,8 @@ export const WritingField = memo(function WritingField({
   field,
   isWaiting,
 }: WritingFieldProps): ReactElement {
-  const input = useWritersPlace(field, isWaiting);
+  const text = useDraft((draft) => draft[field]);
+  const input = useWritersPlace(field, text, isWaiting);
   return (
     <>
       <TextInput
@@ -50,7 +52,7 @@ export const WritingField = memo(function WritingField({
         keyboardAppearance="dark"
         disableFullscreenUI
       />
-      <LengthCounter field={field} text={input.value ?? ''} />
+      <LengthCounter field={field} text={text} />
     </>
   );
 });
