@@ -1,2 +1,2 @@
 export { Editor as default } from '@/templates/editor/Editor';
-export { ScreenTrouble as ErrorBoundary } from '@/templates/Trouble';
+export { ScreenErrorBoundary as ErrorBoundary } from '@/templates/ErrorScreen';

@@ -1,2 +1,2 @@
+export { ScreenErrorBoundary as ErrorBoundary } from '@/templates/ErrorScreen';
 export { Events as default } from '@/templates/events/Events';
-export { ScreenTrouble as ErrorBoundary } from '@/templates/Trouble';

@@ -1,2 +1,2 @@
+export { ScreenErrorBoundary as ErrorBoundary } from '@/templates/ErrorScreen';
 export { Guide as default } from '@/templates/onboarding/Guide';
-export { ScreenTrouble as ErrorBoundary } from '@/templates/Trouble';

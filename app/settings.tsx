@@ -1,2 +1,2 @@
+export { ScreenErrorBoundary as ErrorBoundary } from '@/templates/ErrorScreen';
 export { Settings as default } from '@/templates/settings/Settings';
-export { ScreenTrouble as ErrorBoundary } from '@/templates/Trouble';

@@ -9,7 +9,8 @@ import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { countEntries, countOf } from '@/helpers/text/words';
 import type { ExtraSettingsProps } from '@/services/edition';
-import { mergeEntries } from '@/services/journal.service';
+import { mergeEntries } from '@/services/journal/journal.service';
+import { logAndReturn } from '@/services/log.service';
 
 import { marked } from './marker';
 import { useRecorderStore } from './recorder';
@@ -17,7 +18,9 @@ import { sampleJournal } from './sample/sampleJournal';
 import { BEHAVIOURS, endSubscription, useStandInStore } from './standInStore';
 
 const loadSample = async (): Promise<void> => {
-  const added = await mergeEntries(sampleJournal(Date.now())).catch(() => null);
+  const added = await mergeEntries(sampleJournal(Date.now())).catch(
+    logAndReturn('previewSettings.loadSample', null),
+  );
   await loadJournal();
   showToast(
     added === null

@@ -273,6 +273,15 @@ describe('Write about this', () => {
     ]);
   });
 
+  test('Fresh page keeps a word that the keyboard commits as it is pressed', async () => {
+    await openApp({ drafts: [aDraft({ body: 'One.' })] });
+    await writeAboutFirst();
+    keyboard.correction = `${textOf()}Typed`;
+    await press('Fresh page');
+
+    expect(disk.drafts()[0].body).toMatch(/^One\.\n\n> .+\n\nTyped$/);
+  });
+
   test.each([
     'carry=no-such-id',
     'carry=full-moon-2027-01-23',

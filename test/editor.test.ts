@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import * as entries from '@/helpers/journal/entries';
 import * as moonText from '@/helpers/sky/moonText';
 
 import {
@@ -16,6 +17,7 @@ import { disk } from './support/disk';
 import { textOf, write } from './support/editor';
 import { anEntry } from './support/fixtures';
 import { keyboard } from './support/keyboard';
+import { log } from './support/log';
 import { pick } from './support/pickers';
 
 const openEditor = async (options) => {
@@ -172,7 +174,10 @@ test('a keystroke redraws neither the Moon bar nor anything else beside the fiel
   await openEditor();
   await write('A');
   const drawn = jest.spyOn(moonText, 'moonSummary');
+  const header = () => screen.UNSAFE_getByProps({ label: 'Save' }).props;
+  const before = header();
   await write('A word');
+  expect(header()).toBe(before);
   expect(drawn).not.toHaveBeenCalled();
 });
 
@@ -189,4 +194,23 @@ test('a render error shows a way back, and the writing returns with it', async (
   fault.mockRestore();
   await press('Try again');
   expect(textOf()).toBe('Still here.');
+});
+
+test('a fault in Save keeps its cause, without the entry’s text, and does not blame a lack of space', async () => {
+  await openEditor();
+  await write('My secret.');
+  jest.spyOn(entries, 'stampWithMoon').mockImplementation(({ body }) => {
+    throw new TypeError(`Cannot create property on string '${body}'`);
+  });
+  await press('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'The entry could not be saved. Your words are still here: try again.',
+  );
+  expect(log).toEqual([
+    expect.stringMatching(
+      /^\[editor.submit\] TypeError: Cannot create property/,
+    ),
+  ]);
+  expect(log[0]).not.toContain('secret');
 });

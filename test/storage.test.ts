@@ -1,7 +1,7 @@
 import {
   readJournal,
   writeEntry as storeEntry,
-} from '@/services/journal.service';
+} from '@/services/journal/journal.service';
 
 import { buttons, openApp, press, sees, type } from './support/app';
 import { disk } from './support/disk';

@@ -1,2 +1,2 @@
 export { Calendar as default } from '@/templates/calendar/Calendar';
-export { ScreenTrouble as ErrorBoundary } from '@/templates/Trouble';
+export { ScreenErrorBoundary as ErrorBoundary } from '@/templates/ErrorScreen';

@@ -1,2 +1,2 @@
+export { ScreenErrorBoundary as ErrorBoundary } from '@/templates/ErrorScreen';
 export { Home as default } from '@/templates/home/Home';
-export { ScreenTrouble as ErrorBoundary } from '@/templates/Trouble';

@@ -1,2 +1,2 @@
+export { ScreenErrorBoundary as ErrorBoundary } from '@/templates/ErrorScreen';
 export { Journal as default } from '@/templates/journal/Journal';
-export { ScreenTrouble as ErrorBoundary } from '@/templates/Trouble';

@@ -1,2 +1,2 @@
+export { ScreenErrorBoundary as ErrorBoundary } from '@/templates/ErrorScreen';
 export { Patterns as default } from '@/templates/patterns/Patterns';
-export { ScreenTrouble as ErrorBoundary } from '@/templates/Trouble';

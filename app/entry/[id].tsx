@@ -1,2 +1,2 @@
+export { ScreenErrorBoundary as ErrorBoundary } from '@/templates/ErrorScreen';
 export { EntrySheet as default } from '@/templates/journal/EntrySheet';
-export { ScreenTrouble as ErrorBoundary } from '@/templates/Trouble';

@@ -7,11 +7,11 @@ import { addDays, phoneDay, phoneInstant } from '@/helpers/time/wallTime';
 import type { Entry } from '@/types/entry';
 import { PHASE_NAMES } from '@/types/sky';
 
-import { SAMPLE_PAGES } from './pages';
+import { SAMPLE_TEXTS } from './texts';
 
 const DAYS = 120;
 
-/** Pages that answer a prompt, by title. */
+/** Entries that answer a prompt, by title. */
 const ANSWERS: Record<string, [promptId: string, answer: string]> = {
   'The long way home': [
     'prompt-cannot-be-hurried',
@@ -35,8 +35,8 @@ export const sampleJournal = (now: number): Entry[] => {
         `${20 + (daysAgo % 3)}:${10 + ((daysAgo * 7) % 50)}`,
       );
       const phase = PHASE_NAMES.indexOf(lunarDetailsAt(instant).phaseName);
-      const pages = SAMPLE_PAGES[phase];
-      const [title, text, ...emotions] = pages[used[phase]++ % pages.length];
+      const texts = SAMPLE_TEXTS[phase];
+      const [title, text, ...emotions] = texts[used[phase]++ % texts.length];
       const [promptId = null, answer] = ANSWERS[title] ?? [];
       const prompt = PHASE_PROMPTS.find(({ id }) => id === promptId);
       return stampWithMoon({

@@ -5,6 +5,7 @@ import {
   setAside,
   writeDraft,
 } from '@/services/drafts.service';
+import { logAndReturn, logError } from '@/services/log.service';
 import { useDraftsStore } from '@/stores/drafts.store';
 import type { Draft } from '@/types/entry';
 import type { UnreadablePart } from '@/types/storage';
@@ -21,7 +22,8 @@ export const loadDrafts = async (): Promise<void> => {
         ...stored.drafts.filter(({ id }) => !unwritten.includes(id)),
       ],
     }));
-  } catch {
+  } catch (error) {
+    logError('drafts.loadDrafts', error);
     useDraftsStore.setState({ status: 'failed' });
   }
 };
@@ -37,7 +39,10 @@ export const makeRoomForDraft = async (id: string): Promise<boolean> => {
   };
   const part = obstacle();
   if (!part) return true;
-  if (part.text !== null) await setAside(key, part.text).catch(() => undefined);
+  if (part.text !== null)
+    await setAside(key, part.text).catch(
+      logAndReturn('drafts.makeRoomForDraft'),
+    );
   await loadDrafts();
   return !obstacle();
 };
@@ -51,13 +56,13 @@ const markWritten = (id: string, written: boolean): void =>
   }));
 
 /** Says whether the draft reached storage. It is held in memory either way. */
-export const keepDraft = async (draft: Draft): Promise<boolean> => {
+export const persistDraft = async (draft: Draft): Promise<boolean> => {
   useDraftsStore.setState(({ drafts }) => ({
     drafts: [draft, ...drafts.filter(({ id }) => id !== draft.id)],
   }));
   const written = await writeDraft(draft).then(
     () => true,
-    () => false,
+    logAndReturn('drafts.write', false),
   );
   markWritten(draft.id, written);
   return written;
@@ -67,12 +72,12 @@ export const keepDraft = async (draft: Draft): Promise<boolean> => {
 export const retryUnwritten = async (): Promise<void> => {
   const { drafts, unwritten } = useDraftsStore.getState();
   await Promise.all(
-    drafts.filter(({ id }) => unwritten.includes(id)).map(keepDraft),
+    drafts.filter(({ id }) => unwritten.includes(id)).map(persistDraft),
   );
 };
 
 /** Rejects when the draft could not be removed. One that is kept again meanwhile stays. */
-export const dropDraft = async (id: string): Promise<void> => {
+export const deleteDraft = async (id: string): Promise<void> => {
   const dropped = useDraftsStore
     .getState()
     .drafts.find((draft) => draft.id === id);

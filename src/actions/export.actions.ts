@@ -3,26 +3,28 @@ import Constants from 'expo-constants';
 import type { Exported, Format } from '@/helpers/backup/format';
 import { JSON_FORMAT } from '@/helpers/backup/json';
 import { MARKDOWN_FORMAT } from '@/helpers/backup/markdown';
+import { adviceFor } from '@/helpers/errors';
 import { stampWithMoon } from '@/helpers/journal/entries';
 import { isIncomplete } from '@/helpers/journal/reading';
 import { phoneDay } from '@/helpers/time/wallTime';
 import { writeExport } from '@/services/backup.service';
 import { shareFile } from '@/services/files.service';
 import { usesHour12 } from '@/services/locale.service';
+import { logError } from '@/services/log.service';
 import { useDraftsStore } from '@/stores/drafts.store';
 import { useJournalStore } from '@/stores/journal.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
 import type { ExportKind } from '@/stores/transfer.store';
-import { useTransferStore } from '@/stores/transfer.store';
 import type { OnProgress } from '@/types/files';
 
 import { loadJournal } from './journal.actions';
-import { updatePreferences } from './preferences.actions';
+import { changePreferences } from './preferences.actions';
 import { showToast } from './toast.actions';
 import {
   dismissTransfer,
   reasonFor,
   report,
+  showTransfer,
   withProgress,
 } from './transfer.actions';
 
@@ -37,9 +39,10 @@ export const exportDamagedText = async (): Promise<void> => {
   const name = `earthshine-damaged-text-${phoneDay(Date.now())}.txt`;
   await shareFile({ name, mimeType: 'text/plain' }, async (write) =>
     parts.forEach(({ key, text }) => write(`${key}\n${text}\n\n`)),
-  ).catch(() =>
-    showToast('The file could not be made. Free some space and try again.'),
-  );
+  ).catch((error) => {
+    logError('export.damaged', error);
+    showToast(`The file could not be made. ${adviceFor(error)}`);
+  });
 };
 
 const FILES: Record<ExportKind, { subject: string; format: Format }> = {
@@ -76,7 +79,7 @@ const gatherJournal = (): Exported => {
 
 export const recordBackup = async (lastBackupAt: string): Promise<void> => {
   dismissTransfer();
-  await updatePreferences(() => ({ lastBackupAt }));
+  await changePreferences(() => ({ lastBackupAt }));
 };
 
 const shareJournal = async (
@@ -95,26 +98,22 @@ const shareJournal = async (
   if (kind !== 'backup' || exported.isIncomplete) return;
   const madeAt = new Date(exported.now).toISOString();
   if (outcome === 'saved') await recordBackup(madeAt);
-  else useTransferStore.setState({ offeredAt: madeAt });
+  else showTransfer({ step: 'shared', madeAt });
 };
 
 export const exportJournal = (
   kind: ExportKind,
   evenIfIncomplete = false,
-): Promise<void> => {
-  dismissTransfer();
-  return withProgress('Preparing your journal', async (onProgress) => {
+): Promise<void> =>
+  withProgress('Preparing your journal', async (onProgress) => {
     if (hasGaps()) await loadJournal();
     if (hasGaps() && !evenIfIncomplete)
-      useTransferStore.setState({ heldBack: kind });
+      showTransfer({ step: 'incomplete', kind });
     else await shareJournal(kind, onProgress);
-  }).catch((error) =>
+  }).catch((error) => {
+    logError('export', error);
     report(
       'No file was made',
-      reasonFor(
-        error,
-        'The file could not be written. Free some space and try again.',
-      ),
-    ),
-  );
-};
+      reasonFor(error, `The file could not be written. ${adviceFor(error)}`),
+    );
+  });

@@ -1,15 +1,12 @@
 import { searchableText } from '@/helpers/journal/search';
-import { remember } from '@/helpers/remember';
+import { memoize } from '@/helpers/memoize';
 import { quotedLines } from '@/helpers/text/quotes';
-import { breathe, inSlices } from '@/services/scheduler.service';
+import { inSlices, yieldToUi } from '@/services/scheduler.service';
 import { useAnswersStore } from '@/stores/answers.store';
 import { useJournalStore } from '@/stores/journal.store';
 import type { Entry } from '@/types/entry';
 
-const quotesIn = remember(
-  ({ body }: Entry) => quotedLines(body),
-  new WeakMap(),
-);
+const quotesIn = memoize(({ body }: Entry) => quotedLines(body), new WeakMap());
 
 /** Reads the journal through in idle moments, so that Inspiration and Search need not. */
 export const indexJournal = async (): Promise<void> => {
@@ -22,7 +19,7 @@ export const indexJournal = async (): Promise<void> => {
       if (!answers.has(quote)) answers.set(quote, entry.entryAt);
   };
 
-  await breathe();
+  await yieldToUi();
   if (!isWanted() || !(await inSlices(entries, noteAnswers, { isWanted })))
     return;
   useAnswersStore.setState({ answers });

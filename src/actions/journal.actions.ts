@@ -4,12 +4,13 @@ import {
   readJournal,
   removeEntry,
   writeEntry,
-} from '@/services/journal.service';
+} from '@/services/journal/journal.service';
+import { logAndReturn, logError } from '@/services/log.service';
 import { useDraftsStore } from '@/stores/drafts.store';
 import { useJournalStore } from '@/stores/journal.store';
 import type { Entry } from '@/types/entry';
 
-import { dropDraft, loadDrafts } from './drafts.actions';
+import { deleteDraft, loadDrafts } from './drafts.actions';
 
 const loadEntries = async (): Promise<void> => {
   // On a second load, a partial list would make the Journal shrink and jump.
@@ -20,13 +21,14 @@ const loadEntries = async (): Promise<void> => {
       isFirst ? (entries) => useJournalStore.setState({ entries }) : undefined,
     );
     useJournalStore.setState({ ...contents, status: 'ready' });
-  } catch {
+  } catch (error) {
+    logError('journal.loadEntries', error);
     useJournalStore.setState({ status: 'failed' });
   }
 };
 
 /** Finishes any Save that was cut off between writing its entry and clearing its draft. */
-const dropSavedDrafts = async (): Promise<void> => {
+const deleteSavedDrafts = async (): Promise<void> => {
   const { entries } = useJournalStore.getState();
   const saved = useDraftsStore
     .getState()
@@ -38,13 +40,14 @@ const dropSavedDrafts = async (): Promise<void> => {
           readsTheSame(entry, draft),
       ),
     );
-  await Promise.allSettled(saved.map(({ id }) => dropDraft(id)));
+  for (const { id } of saved)
+    await deleteDraft(id).catch(logAndReturn('drafts.delete'));
 };
 
 /** Reads entries and drafts from storage. A failure shows in their stores. */
 export const loadJournal = async (): Promise<void> => {
   await Promise.all([loadDrafts(), loadEntries()]);
-  await dropSavedDrafts();
+  await deleteSavedDrafts();
 };
 
 /** Rejects when the entry could not be stored. */
@@ -62,5 +65,5 @@ export const deleteEntry = async (id: string): Promise<void> => {
     entries: withoutEntry(entries, id),
   }));
   // A draft that will not go stays in the Journal, where it can be discarded.
-  await dropDraft(id).catch(() => undefined);
+  await deleteDraft(id).catch(logAndReturn('journal.deleteEntry'));
 };

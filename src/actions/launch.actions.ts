@@ -1,3 +1,4 @@
+import { logError } from '@/services/log.service';
 import { useLaunchStore } from '@/stores/launch.store';
 
 import { loadLock } from './lock.actions';
@@ -12,7 +13,8 @@ export const launch = async (): Promise<void> => {
     await loadLock();
     await Promise.all([loadPreferences(), loadEntitlement()]);
     useLaunchStore.setState({ status: 'ready' });
-  } catch {
+  } catch (error) {
+    logError('launch.launch', error);
     useLaunchStore.setState({ status: 'failed' });
   }
 };

@@ -1,11 +1,12 @@
 import type { City } from '@/helpers/sky/cities';
+import { logError } from '@/services/log.service';
 import { findDevice } from '@/services/position.service';
 import { usePreferencesStore } from '@/stores/preferences.store';
 
-import { updateSettings } from './preferences.actions';
+import { changeSettings } from './preferences.actions';
 
 export const chooseCity = ({ name, lat, lon, tz }: City): Promise<boolean> =>
-  updateSettings({ location: { name, lat, lon, tz, source: 'manual' } });
+  changeSettings({ location: { name, lat, lon, tz, source: 'manual' } });
 
 const savedName = (): string | undefined =>
   usePreferencesStore.getState().settings.location?.name;
@@ -18,9 +19,10 @@ export const locateDevice = async (): Promise<string | null> => {
     if (!location)
       return 'Earthshine is not allowed to use your location. Search for a city instead.';
     // A city chosen while the fix was on its way stays.
-    if (savedName() === before) await updateSettings({ location });
+    if (savedName() === before) await changeSettings({ location });
     return null;
-  } catch {
+  } catch (error) {
+    logError('location.locateDevice', error);
     return 'Your position could not be found. Search for a city instead.';
   }
 };

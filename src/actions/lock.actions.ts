@@ -1,14 +1,15 @@
 import { hasBeenAwayTooLong } from '@/helpers/lock/rules';
+import type { AppStatus } from '@/services/appState.service';
 import {
   passesBiometrics,
   passesPhoneUnlock,
-} from '@/services/identity.service';
+} from '@/services/biometrics.service';
+import { logAndReturn } from '@/services/log.service';
 import { readPin } from '@/services/pin.service';
-import type { Presence } from '@/services/presence.service';
 import { useLockStore } from '@/stores/lock.store';
-import { until } from '@/stores/until';
+import { waitFor } from '@/stores/waitFor';
 
-import { forgiveAttempts } from './pin.actions';
+import { resetAttempts } from './pin.actions';
 
 const { getState, setState } = useLockStore;
 
@@ -24,14 +25,21 @@ export const unlock = (): void =>
   setState({ challenge: null, hasOpened: true });
 
 export const unlockWithBiometrics = async (): Promise<void> => {
-  if (!(await passesBiometrics().catch(() => false))) return;
+  if (
+    !(await passesBiometrics().catch(
+      logAndReturn('lock.unlockWithBiometrics', false),
+    ))
+  )
+    return;
   unlock();
-  await forgiveAttempts();
+  await resetAttempts();
 };
 
 /** Lets the phone's owner choose a new PIN in place of one whose record is gone. */
 export const proveOwnership = async (): Promise<void> => {
-  if (await passesPhoneUnlock().catch(() => false))
+  if (
+    await passesPhoneUnlock().catch(logAndReturn('lock.proveOwnership', false))
+  )
     setState({ challenge: 'newPin' });
 };
 
@@ -41,12 +49,12 @@ const lockIfDue = (): void => {
     setState({ challenge: 'pin' });
 };
 
-export const followPresence = (presence: Presence): void => {
+export const handleAppStateChange = (appState: AppStatus): void => {
   lockIfDue();
-  const leavesAt = presence === 'background' ? Date.now() : null;
+  const leavesAt = appState === 'background' ? Date.now() : null;
   setState(({ leftAt }) => ({
-    isAway: presence !== 'active',
-    leftAt: presence === 'active' ? null : (leftAt ?? leavesAt),
+    isAway: appState !== 'active',
+    leftAt: appState === 'active' ? null : (leftAt ?? leavesAt),
   }));
 };
 
@@ -56,7 +64,7 @@ export const followPresence = (presence: Presence): void => {
  */
 export const whenUnlocked = async (): Promise<void> => {
   lockIfDue();
-  await until(
+  await waitFor(
     useLockStore,
     ({ challenge, hasOpened }) => hasOpened && !challenge,
   );

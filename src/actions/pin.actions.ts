@@ -4,7 +4,8 @@ import {
   waitLeft,
   withWaitInBounds,
 } from '@/helpers/lock/rules';
-import { passesBiometrics } from '@/services/identity.service';
+import { passesBiometrics } from '@/services/biometrics.service';
+import { logAndReturn, logError } from '@/services/log.service';
 import {
   createPin,
   erasePin,
@@ -26,13 +27,12 @@ const updateAttempts = async (
   const record = before && change(before, Date.now());
   if (!record || record === before) return;
   setState({ record });
-  await writePinRecord(record).catch(() => undefined);
+  await writePinRecord(record).catch(logAndReturn('pin.updateAttempts'));
 };
 
-export const forgiveAttempts = (): Promise<void> =>
-  updateAttempts(afterRightPin);
+export const resetAttempts = (): Promise<void> => updateAttempts(afterRightPin);
 
-export const boundWait = (): Promise<void> => updateAttempts(withWaitInBounds);
+export const clampWait = (): Promise<void> => updateAttempts(withWaitInBounds);
 
 /** A wrong PIN counts towards the wait, wherever it is asked for. */
 export const checkPin = async (pin: string): Promise<boolean> => {
@@ -50,7 +50,8 @@ export const setPin = async (pin: string): Promise<boolean> => {
       record: await createPin(pin, getState().record?.biometric ?? false),
     });
     return true;
-  } catch {
+  } catch (error) {
+    logError('pin.setPin', error);
     return false;
   }
 };
@@ -60,7 +61,8 @@ export const removePin = async (): Promise<void> => {
     await erasePin();
     setState({ record: null });
     showToast('PIN removed');
-  } catch {
+  } catch (error) {
+    logError('pin.removePin', error);
     showToast('The PIN could not be removed. Try again.');
   }
 };
@@ -74,7 +76,8 @@ export const setBiometric = async (biometric: boolean): Promise<void> => {
     if (!record) return;
     await writePinRecord({ ...record, biometric });
     setState({ record: { ...record, biometric } });
-  } catch {
+  } catch (error) {
+    logError('pin.setBiometric', error);
     showToast('That setting could not be saved. Try again.');
   }
 };

@@ -1,6 +1,8 @@
+import { adviceFor } from '@/helpers/errors';
+import { logError } from '@/services/log.service';
 import {
-  changePreferences,
   readPreferences,
+  writePreferences,
 } from '@/services/preferences.service';
 import { usePreferencesStore } from '@/stores/preferences.store';
 import type { Preferences, Profile, Settings } from '@/types/preferences';
@@ -12,24 +14,23 @@ export const loadPreferences = async (): Promise<void> => {
 };
 
 /** Says whether the change was stored. If not, the person is told and nothing changes. */
-export const updatePreferences = async (
+export const changePreferences = async (
   change: (current: Preferences) => Partial<Preferences>,
 ): Promise<boolean> => {
   try {
-    usePreferencesStore.setState(await changePreferences(change));
+    usePreferencesStore.setState(await writePreferences(change));
     return true;
-  } catch {
-    showToast(
-      'That setting could not be saved. Free some space and try again.',
-    );
+  } catch (error) {
+    logError('preferences.changePreferences', error);
+    showToast(`That setting could not be saved. ${adviceFor(error)}`);
     return false;
   }
 };
 
-export const updateProfile = (change: Partial<Profile>): Promise<boolean> =>
-  updatePreferences(({ profile }) => ({ profile: { ...profile, ...change } }));
+export const changeProfile = (change: Partial<Profile>): Promise<boolean> =>
+  changePreferences(({ profile }) => ({ profile: { ...profile, ...change } }));
 
-export const updateSettings = (change: Partial<Settings>): Promise<boolean> =>
-  updatePreferences(({ settings }) => ({
+export const changeSettings = (change: Partial<Settings>): Promise<boolean> =>
+  changePreferences(({ settings }) => ({
     settings: { ...settings, ...change },
   }));

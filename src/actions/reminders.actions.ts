@@ -4,21 +4,21 @@ import { isDailyReminder, planReminders } from '@/helpers/reminders/plan';
 import { toggled } from '@/helpers/toggled';
 import { edition } from '@/services/edition';
 import { usesHour12 } from '@/services/locale.service';
-import { breathe } from '@/services/scheduler.service';
-import { inTurn } from '@/services/storage.service';
+import { logAndReturn, logError } from '@/services/log.service';
+import { enqueue, yieldToUi } from '@/services/scheduler.service';
 import { openSystemSettings } from '@/services/system.service';
 import { useEditorStore } from '@/stores/editor.store';
 import { useJournalStore } from '@/stores/journal.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
 import { useRemindersStore } from '@/stores/reminders.store';
 import { useSubscriptionStore } from '@/stores/subscription.store';
-import { hasLoaded, until } from '@/stores/until';
+import { hasLoaded, waitFor } from '@/stores/waitFor';
 import type { Reminder } from '@/types/reminders';
 import type { SkyEventType } from '@/types/sky';
 
 import { whenUnlocked } from './lock.actions';
 import { openEditor } from './navigation.actions';
-import { updatePreferences } from './preferences.actions';
+import { changePreferences } from './preferences.actions';
 import { showToast } from './toast.actions';
 
 /** iOS drops all but the soonest 64. */
@@ -59,38 +59,41 @@ const schedulePlan = async (): Promise<void> => {
 };
 
 export const replanReminders = async (): Promise<void> => {
-  await until(useJournalStore, hasLoaded);
-  await breathe();
-  await inTurn('reminders', schedulePlan).then(
-    () => setState({ hasFailed: false }),
-    () => setState({ hasFailed: true }),
+  await waitFor(useJournalStore, hasLoaded);
+  await yieldToUi();
+  const hasFailed = await enqueue('reminders', schedulePlan).then(
+    () => false,
+    logAndReturn('reminders.plan', true),
   );
+  setState({ hasFailed });
 };
 
 export const toggleSkyAlert = async (type: SkyEventType): Promise<void> => {
-  await updatePreferences(({ settings }) => ({
+  await changePreferences(({ settings }) => ({
     settings: { ...settings, notifyTypes: toggled(settings.notifyTypes, type) },
   }));
 };
 
 /** Follows a change of settings. The first toggle that goes on, by hand or by a restore, asks for permission. */
-export const followSettings = async (): Promise<void> => {
+export const handleSettingsChange = async (): Promise<void> => {
   try {
     if (isAnyOn() && getState().permission === 'undetermined')
       setState({ permission: await edition.notifier.request() });
     await replanReminders();
-  } catch {
+  } catch (error) {
+    logError('reminders.handleSettingsChange', error);
     setState({ hasFailed: true });
   }
 };
 
 export const enableInSystemSettings = (): Promise<void> =>
-  openSystemSettings().catch(() =>
-    showToast('Allow notifications for Earthshine in your phone’s settings.'),
-  );
+  openSystemSettings().catch((error) => {
+    logError('reminders.settings', error);
+    showToast('Allow notifications for Earthshine in your phone’s settings.');
+  });
 
 /** Opens the Editor, with the sky event if that is what was tapped. A page that is open stays as it is. */
-export const followReminder = async (id: string): Promise<void> => {
+export const handleReminderTap = async (id: string): Promise<void> => {
   await whenUnlocked();
   if (useEditorStore.getState().draft) return;
   openEditor(isDailyReminder(id) ? {} : { carry: id });

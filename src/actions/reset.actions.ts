@@ -1,7 +1,9 @@
 import type { StoreApi } from 'zustand';
 
+import { resetEditor } from '@/actions/editor/session.actions';
 import { edition } from '@/services/edition';
 import { removeExportedFiles } from '@/services/files.service';
+import { logError } from '@/services/log.service';
 import { erasePin } from '@/services/pin.service';
 import { eraseStorage } from '@/services/storage.service';
 import { useAnswersStore } from '@/stores/answers.store';
@@ -11,12 +13,12 @@ import { useLockStore } from '@/stores/lock.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
 import { useSearchStore } from '@/stores/search.store';
 import { useTransferStore } from '@/stores/transfer.store';
-import { hasLoaded, until } from '@/stores/until';
+import { hasLoaded, waitFor } from '@/stores/waitFor';
 
-import { abandonPage } from './editor.actions';
 import { loadJournal } from './journal.actions';
 import { launch } from './launch.actions';
 import { loadPreferences } from './preferences.actions';
+import { isTransferring } from './transfer.actions';
 
 const clear = <State>(store: StoreApi<State>): void =>
   store.setState(store.getInitialState());
@@ -24,9 +26,9 @@ const clear = <State>(store: StoreApi<State>): void =>
 /** Erases everything, the PIN last, and starts again. Says whether it got to the end. */
 export const resetApp = async (): Promise<boolean> => {
   // Whatever is under way would write the journal back.
-  await until(useTransferStore, ({ work }) => !work);
-  await until(useJournalStore, hasLoaded);
-  abandonPage();
+  await waitFor(useTransferStore, () => !isTransferring());
+  await waitFor(useJournalStore, hasLoaded);
+  resetEditor();
   useLockStore.setState({ hasOpened: false });
   useDraftsStore.setState({ drafts: [], unwritten: [] });
   clear(usePreferencesStore);
@@ -35,7 +37,8 @@ export const resetApp = async (): Promise<boolean> => {
     await eraseStorage();
     await edition.notifier.cancelAll();
     await erasePin();
-  } catch {
+  } catch (error) {
+    logError('reset.resetApp', error);
     // What is left is still behind the PIN, and opens if it is remembered.
     await Promise.allSettled([loadPreferences(), loadJournal()]);
     return false;

@@ -40,7 +40,7 @@ const backUp = async () => {
 const choose = async (content) => {
   files.chosen = { content };
   await chooseBackup();
-  return useTransferStore.getState().backup;
+  return useTransferStore.getState().transfer.backup;
 };
 
 test('a backup and a restore return any journal exactly', async () => {
@@ -107,7 +107,7 @@ test('a randomly damaged file is either valid or refused for a reason, with noth
         expect(disk.values).toEqual(before);
         if (!backup)
           return void expect(
-            useTransferStore.getState().report.message,
+            useTransferStore.getState().transfer.message,
           ).not.toMatch(/could not be read/);
 
         await replaceWithBackup(backup);

@@ -2,20 +2,23 @@ import { countEntries, countOf, formatNumber } from '@/helpers/text/words';
 import type { Backup } from '@/services/backup.service';
 import { readBackup } from '@/services/backup.service';
 import { pickFile } from '@/services/files.service';
-import { mergeEntries, replaceEntries } from '@/services/journal.service';
+import {
+  mergeEntries,
+  replaceEntries,
+} from '@/services/journal/journal.service';
+import { logAndReturn, logError } from '@/services/log.service';
 import { useDraftsStore } from '@/stores/drafts.store';
 import { useJournalStore } from '@/stores/journal.store';
-import { useTransferStore } from '@/stores/transfer.store';
 import type { Draft } from '@/types/entry';
 import type { OnProgress } from '@/types/files';
 
-import { keepDraft, makeRoomForDraft } from './drafts.actions';
+import { makeRoomForDraft, persistDraft } from './drafts.actions';
 import { loadJournal } from './journal.actions';
-import { updatePreferences } from './preferences.actions';
+import { changePreferences } from './preferences.actions';
 import {
-  dismissTransfer,
   reasonFor,
   report,
+  showTransfer,
   withProgress,
 } from './transfer.actions';
 
@@ -24,12 +27,14 @@ export const chooseBackup = async (): Promise<void> => {
   try {
     await pickFile((file) =>
       withProgress('Checking the backup', async (onProgress) => {
-        useTransferStore.setState({
+        showTransfer({
+          step: 'choosing',
           backup: await readBackup(file, onProgress),
         });
       }),
     );
   } catch (error) {
+    logError('restore.read', error);
     report(
       'This file cannot be restored',
       `${reasonFor(error, 'The file could not be read.')} Your journal is unchanged.`,
@@ -44,13 +49,13 @@ const restoreDrafts = async (fromFile: readonly Draft[]): Promise<string> => {
   const held = useDraftsStore.getState().drafts;
   for (const draft of held)
     if (!draft.isEdit && saved.has(draft.id))
-      await keepDraft({ ...draft, isEdit: true });
+      await persistDraft({ ...draft, isEdit: true });
 
   const outcomes: boolean[] = [];
   for (const draft of fromFile.filter(({ id }) => !saved.has(id))) {
     const hasRoom = await makeRoomForDraft(draft.id);
     if (!useDraftsStore.getState().drafts.some(({ id }) => id === draft.id))
-      outcomes.push(hasRoom && (await keepDraft(draft)));
+      outcomes.push(hasRoom && (await persistDraft(draft)));
   }
   const failed = outcomes.filter((isStored) => !isStored).length;
   if (failed)
@@ -66,9 +71,10 @@ const restore = (
   writeEntries: (onProgress: OnProgress) => Promise<number>,
   failure: string,
 ): Promise<void> => {
-  dismissTransfer();
   return withProgress('Restoring your journal', async (onProgress) => {
-    const added = await writeEntries(onProgress).catch(() => null);
+    const added = await writeEntries(onProgress).catch(
+      logAndReturn('restore.restore', null),
+    );
     await loadJournal();
     if (added === null) return report('The restore did not finish', failure);
     const skipped = formatNumber(backup.entries.length - added);
@@ -92,7 +98,7 @@ export const replaceWithBackup = (backup: Backup): Promise<void> =>
     async (onProgress) => {
       const { entries, profile, settings } = backup;
       await replaceEntries(entries, onProgress);
-      await updatePreferences(() => ({
+      await changePreferences(() => ({
         profile: { ...profile, onboarded: true },
         settings,
       }));

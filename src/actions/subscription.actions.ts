@@ -1,19 +1,20 @@
+import { flushDraft } from '@/actions/editor/autosave.actions';
+import { blurField } from '@/actions/editor/caret.actions';
 import { isHonoured } from '@/helpers/subscription/access';
 import { edition } from '@/services/edition';
 import {
   cacheEntitlement,
   readCachedEntitlement,
 } from '@/services/entitlement.service';
-import { within } from '@/services/scheduler.service';
+import { logAndReturn, logError } from '@/services/log.service';
+import { withTimeout } from '@/services/scheduler.service';
 import { openStoreSubscriptions } from '@/services/system.service';
 import { useSubscriptionStore } from '@/stores/subscription.store';
 import type { Entitlement, Plan } from '@/types/subscription';
 
-import { flushDraft } from './autosave.actions';
-import { finishWord } from './place.actions';
 import { showToast } from './toast.actions';
 
-const STORE_PATIENCE = 8000;
+const STORE_TIMEOUT = 8000;
 const UNREACHABLE =
   'The store could not be reached. Check your connection and try again.';
 
@@ -21,13 +22,15 @@ const { getState, setState } = useSubscriptionStore;
 
 const apply = async (entitlement: Entitlement | null): Promise<void> => {
   const hasAccess = isHonoured(entitlement, Date.now());
-  if (!hasAccess) await finishWord().then(flushDraft);
+  if (!hasAccess) await blurField().then(flushDraft);
   setState({ entitlement, hasAccess });
 };
 
 const accept = async (answer: Entitlement | null): Promise<void> => {
   // An answer that cannot be cached still holds until the app closes, and is asked for again.
-  await cacheEntitlement(answer, Date.now()).catch(() => undefined);
+  await cacheEntitlement(answer, Date.now()).catch(
+    logAndReturn('subscription.accept'),
+  );
   await apply(answer);
 };
 
@@ -37,10 +40,10 @@ export const loadEntitlement = async (): Promise<void> =>
 /** Asks the store. If it is slow or out of reach, the last answer decides. */
 export const refreshEntitlement = async (): Promise<void> => {
   const before = getState().entitlement;
-  const answer = await within(
-    STORE_PATIENCE,
+  const answer = await withTimeout(
+    STORE_TIMEOUT,
     edition.billing.getEntitlement(),
-  ).catch(() => before);
+  ).catch(logAndReturn('subscription.refreshEntitlement', before));
   // A purchase that went through meanwhile is the later word.
   if (getState().entitlement === before) await accept(answer);
 };
@@ -54,10 +57,10 @@ export const checkExpiry = async (): Promise<void> => {
 
 export const loadOfferings = async (): Promise<void> => {
   setState({ status: 'loading', problem: null });
-  const offerings = await within(
-    STORE_PATIENCE,
+  const offerings = await withTimeout(
+    STORE_TIMEOUT,
     edition.billing.getOfferings(),
-  ).catch(() => []);
+  ).catch(logAndReturn('subscription.loadOfferings', []));
   setState({ offerings, status: offerings.length ? 'ready' : 'failed' });
 };
 
@@ -79,6 +82,7 @@ export const purchase = (plan: Plan): Promise<void> =>
         ? null
         : 'The store has not confirmed the purchase yet.';
     } catch (error) {
+      logError('subscription.purchase', error);
       return (error instanceof Error && error.message) || UNREACHABLE;
     }
   });
@@ -86,20 +90,22 @@ export const purchase = (plan: Plan): Promise<void> =>
 export const restorePurchases = (): Promise<void> =>
   request(async () => {
     try {
-      const found = await within(STORE_PATIENCE, edition.billing.restore());
+      const found = await withTimeout(STORE_TIMEOUT, edition.billing.restore());
       if (!isHonoured(found, Date.now()))
         return 'No active subscription was found for this store account.';
       await accept(found);
       showToast('Subscription restored');
       return null;
-    } catch {
+    } catch (error) {
+      logError('subscription.restorePurchases', error);
       return UNREACHABLE;
     }
   });
 
 export const manageSubscription = (): Promise<void> =>
-  openStoreSubscriptions().catch(() =>
+  openStoreSubscriptions().catch((error) => {
+    logError('subscription.manage', error);
     showToast(
       'Open Subscriptions in the App Store or Google Play to manage it.',
-    ),
-  );
+    );
+  });

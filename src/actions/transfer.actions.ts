@@ -1,18 +1,22 @@
 import { Refusal } from '@/helpers/backup/refusal';
-import { breathe } from '@/services/scheduler.service';
+import { yieldToUi } from '@/services/scheduler.service';
 import { useDraftsStore } from '@/stores/drafts.store';
 import { useJournalStore } from '@/stores/journal.store';
+import type { Transfer } from '@/stores/transfer.store';
 import { useTransferStore } from '@/stores/transfer.store';
-import { hasLoaded, until } from '@/stores/until';
+import { hasLoaded, waitFor } from '@/stores/waitFor';
 import type { OnProgress } from '@/types/files';
 
-const { getState, setState } = useTransferStore;
+export const showTransfer = (transfer: Transfer): void =>
+  useTransferStore.setState({ transfer });
 
 export const report = (title: string, message: string): void =>
-  setState({ report: { title, message } });
+  showTransfer({ step: 'report', title, message });
 
-export const dismissTransfer = (): void =>
-  setState({ backup: null, heldBack: null, offeredAt: null, report: null });
+export const dismissTransfer = (): void => showTransfer({ step: 'idle' });
+
+export const isTransferring = (): boolean =>
+  useTransferStore.getState().transfer.step === 'working';
 
 export const reasonFor = (error: unknown, otherwise: string): string =>
   error instanceof Refusal ? error.message : otherwise;
@@ -22,20 +26,22 @@ export const withProgress = async (
   label: string,
   task: (onProgress: OnProgress) => Promise<void>,
 ): Promise<void> => {
-  if (getState().work) return;
+  if (isTransferring()) return;
+  let shown: number | undefined;
   const onProgress: OnProgress = (exact) => {
     const share = Math.floor(exact * 50) / 50;
-    if (share !== getState().work?.share) setState({ work: { label, share } });
+    if (share !== shown) showTransfer({ step: 'working', label, share });
+    shown = share;
   };
   onProgress(0);
   try {
-    await breathe();
+    await yieldToUi();
     await Promise.all([
-      until(useJournalStore, hasLoaded),
-      until(useDraftsStore, hasLoaded),
+      waitFor(useJournalStore, hasLoaded),
+      waitFor(useDraftsStore, hasLoaded),
     ]);
     await task(onProgress);
   } finally {
-    setState({ work: null });
+    if (isTransferring()) dismissTransfer();
   }
 };

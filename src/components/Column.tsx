@@ -18,7 +18,7 @@ export const Column = ({
     keyboardShouldPersistTaps="handled"
     contentContainerClassName="grow"
   >
-    <View className={`w-full max-w-page grow self-center ${className}`}>
+    <View className={`w-full max-w-reading grow self-center ${className}`}>
       {children}
     </View>
   </ScrollView>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CoverContext, useIsCovered } from '@/hooks/useIsCovered';
+import { CoverContext, useIsCovered } from '@/hooks/useVisibility';
 
 interface CoveredProps {
   when: boolean;

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useFirstPaneWidth } from '@/hooks/useFirstPaneWidth';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useFirstPaneWidth, useIsWide } from '@/hooks/useLayout';
 
 import { Heading } from './Heading';
 import { Sheet } from './Sheet';

@@ -14,9 +14,9 @@ import {
   phoneInstant,
   phoneTime,
 } from '@/helpers/time/wallTime';
-import { useHour12 } from '@/hooks/useHour12';
-import { useIsCovered } from '@/hooks/useIsCovered';
 import { useNow } from '@/hooks/useNow';
+import { useHour12 } from '@/hooks/usePreferences';
+import { useIsCovered } from '@/hooks/useVisibility';
 import { colors } from '@/theme/colors';
 
 import { AppText } from './AppText';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useIsOnOpenTab } from '@/hooks/useIsOnOpenTab';
+import { useIsOnOpenTab } from '@/hooks/useVisibility';
 
 import { Overlay } from './Overlay';
 import type { SheetProps } from './SheetPanel';

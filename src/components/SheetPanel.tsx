@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDialog } from '@/hooks/useDialog';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/useLayout';
 import { useSwipeDown } from '@/hooks/useSwipeDown';
 
 import { Backdrop } from './Backdrop';

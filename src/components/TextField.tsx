@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
 import { TextInput, View } from 'react-native';
 
-import { useIsCovered } from '@/hooks/useIsCovered';
+import { useIsCovered } from '@/hooks/useVisibility';
 import { colors } from '@/theme/colors';
 
 import type { IconName } from './Icon';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { PressableProps } from 'react-native';
 import { Pressable } from 'react-native';
 
-import { useIsCovered } from '@/hooks/useIsCovered';
+import { useIsCovered } from '@/hooks/useVisibility';
 import { spaceKeyProps } from '@/services/focus.service';
 
 interface TouchProps extends PressableProps {

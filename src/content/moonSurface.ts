@@ -1,12 +1,12 @@
 /** Degrees on the Moon. East is to the right, as seen from the north. */
-export type Place = readonly [east: number, north: number];
+export type SurfacePoint = readonly [east: number, north: number];
 
 /** The radius is in degrees too. One degree is about 30 km. */
 export type Patch = readonly [east: number, north: number, radius: number];
 
 /** Approximate shores. All run clockwise, so that seas which overlap merge. */
 // prettier-ignore
-export const SEAS: Record<string, readonly Place[]> = {
+export const SEAS: Record<string, readonly SurfacePoint[]> = {
   imbrium: [[-9, 48], [-2, 45], [2, 41], [5, 37], [6, 31], [1, 27], [-3, 23.5], [-8, 19.5], [-13, 15.5], [-18, 15], [-24, 17], [-30, 15], [-37, 22], [-39, 29], [-37, 35], [-33, 40], [-36.5, 43], [-36, 46.5], [-31, 48], [-26, 45.5], [-22, 47.5], [-15, 48.5]],
   serenitatis: [[7, 29], [10, 34], [14, 37.5], [20, 37.5], [25, 35], [28, 30], [30, 25], [29.5, 20], [26, 16.5], [21, 15.5], [16, 17.5], [12, 21], [8, 25]],
   tranquillitatis: [[19, 12], [23, 15], [27, 19.5], [32, 17.5], [36, 17], [38, 21], [40.5, 17], [41, 12], [45, 9], [47, 2], [39, 2], [35, 1.5], [30, 0], [29.5, -4], [28, -9], [24.5, -6], [23.5, -1], [20, 2], [18, 7]],
@@ -24,7 +24,7 @@ export const SEAS: Record<string, readonly Place[]> = {
 
 /** Thinner lava, dusted over by later impacts. */
 // prettier-ignore
-export const PALE_SEAS: Record<string, readonly Place[]> = {
+export const PALE_SEAS: Record<string, readonly SurfacePoint[]> = {
   medii: [[-5, 1], [-2, 4], [3, 5], [5, 2], [2, -0.5], [-3, -1.5]],
   frigoris: [[-48, 51], [-44, 57], [-31, 60], [-17, 62], [-3, 60.5], [10, 60], [23, 59], [34, 56], [38, 51], [30, 48], [22, 53], [12, 52], [2, 54], [-9, 56], [-21, 55], [-33, 54], [-42, 50]],
   somniorum: [[24, 37], [27, 41], [33, 41], [38, 38], [36, 34], [31, 35]],

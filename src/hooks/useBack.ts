@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { interceptBack } from '@/services/back.service';
 
-import { useIsCovered } from './useIsCovered';
+import { useIsCovered } from './useVisibility';
 
 /** While the caller is on top, Back and Escape call `onBack` in place of leaving the screen. */
 export const useBack = (onBack: () => void): void => {

@@ -2,7 +2,7 @@ import type { RefObject } from 'react';
 import { useEffect, useRef, useState } from 'react';
 import type { View, ViewProps } from 'react-native';
 
-import { focusPanel, rememberFocus } from '@/services/focus.service';
+import { captureFocus, focusPanel } from '@/services/focus.service';
 
 import { useBack } from './useBack';
 
@@ -18,7 +18,7 @@ export const useDialog = (
   takesFocus = true,
 ): PanelProps => {
   const ref = useRef<View>(null);
-  const [focusOpener] = useState(rememberFocus);
+  const [focusOpener] = useState(captureFocus);
 
   useEffect(() => {
     if (!takesFocus) return undefined;

@@ -3,13 +3,21 @@ import { momentAt } from '@/helpers/journal/entries';
 import { useEditorStore } from '@/stores/editor.store';
 import type { Draft, Moment } from '@/types/entry';
 
+import { useIsWide } from './useLayout';
+
 /** Stands in for the instant between a page being cleared and its parts unmounting. */
-const NO_PAGE = blankDraft('', 0);
+const NO_DRAFT = blankDraft('', 0);
 
 /** One part of the open draft. Only a change to that part redraws the caller. */
 export const useDraft = <Part>(select: (draft: Draft) => Part): Part =>
-  useEditorStore(({ draft }) => select(draft ?? NO_PAGE));
+  useEditorStore(({ draft }) => select(draft ?? NO_DRAFT));
 
 /** The open draft's time, with the Moon of that time. */
 export const useDraftMoment = (): Moment =>
   momentAt(useDraft((draft) => draft.entryAt));
+
+/** Whether Inspiration is open as a sheet, in the keyboard's room under the writing. */
+export const useHasSheet = (): boolean => {
+  const isWide = useIsWide();
+  return useEditorStore((state) => state.isInspirationOpen && !isWide);
+};

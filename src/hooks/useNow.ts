@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { MINUTE } from '@/helpers/time/wallTime';
 
-import { usePresence } from './usePresence';
+import { useAppState } from './useAppState';
 
 /** The time, renewed on each whole step and on return to the app. */
 export const useNow = (step: number = MINUTE): number => {
@@ -13,8 +13,8 @@ export const useNow = (step: number = MINUTE): number => {
     return () => clearTimeout(timer);
   }, [now, step]);
 
-  usePresence((presence) => {
-    if (presence === 'active') setNow(Date.now());
+  useAppState((appState) => {
+    if (appState === 'active') setNow(Date.now());
   });
 
   return now;

@@ -13,7 +13,8 @@ import { draftOf } from '@/helpers/journal/drafts';
 import type { Draft, Entry } from '@/types/entry';
 import type { OnProgress, ReadableFile, WriteText } from '@/types/files';
 
-import { breathe, inSlices } from './scheduler.service';
+import { logError } from './log.service';
+import { inSlices, yieldToUi } from './scheduler.service';
 
 export interface Backup extends Omit<BackupFile, 'entries' | 'emotions'> {
   entries: Entry[];
@@ -30,12 +31,13 @@ const readText = async ({ size, read }: ReadableFile): Promise<string> => {
     const bytes = await read(at, Math.min(CHUNK, size - at));
     try {
       parts.push(decoder.decode(bytes, { stream: true }));
-    } catch {
+    } catch (error) {
+      logError('backup.readText', error);
       throw new Refusal(
         'The file is not UTF-8 text. If it is a backup, save it again as UTF-8.',
       );
     }
-    await breathe();
+    await yieldToUi();
   }
   return parts.join('');
 };
@@ -47,7 +49,7 @@ export const readBackup = async (
 ): Promise<Backup> => {
   checkSize(file.size);
   const { entries, emotions, ...rest } = readBackupFile(await readText(file));
-  await breathe();
+  await yieldToUi();
   const rows = new Map<string, BackupRow>();
   await inSlices(entries, (raw, index) => readEntry(rows, raw, index));
   await inSlices(emotions, (raw, index) => readEmotion(rows, raw, index));

@@ -2,8 +2,9 @@ import type { Draft } from '@/types/entry';
 import { draftSchema } from '@/types/entry';
 import type { UnreadablePart } from '@/types/storage';
 
+import { logAndReturn } from './log.service';
+import { enqueue } from './scheduler.service';
 import {
-  inTurn,
   listKeys,
   readValue,
   removeKeys,
@@ -22,10 +23,12 @@ export interface StoredDrafts {
 }
 
 export const readDrafts = (): Promise<StoredDrafts> =>
-  inTurn(QUEUE, async () => {
+  enqueue(QUEUE, async () => {
     const found: StoredDrafts = { drafts: [], unreadable: [] };
     const collect = async (key: string): Promise<void> => {
-      const stored = await readValue(key, draftSchema).catch(() => null);
+      const stored = await readValue(key, draftSchema).catch(
+        logAndReturn('drafts.readDrafts', null),
+      );
       if (stored?.state === 'sound') found.drafts.push(stored.value);
       else if (stored?.state !== 'missing')
         found.unreadable.push({ key, text: stored?.text ?? null });
@@ -37,14 +40,14 @@ export const readDrafts = (): Promise<StoredDrafts> =>
 export const draftKey = (id: string): string => PREFIX + id;
 
 export const writeDraft = (draft: Draft): Promise<void> =>
-  inTurn(QUEUE, () => writeValue(draftKey(draft.id), draft));
+  enqueue(QUEUE, () => writeValue(draftKey(draft.id), draft));
 
 /** Moves damaged text to a key that no draft uses, where it can still be exported. */
 export const setAside = (key: string, text: string): Promise<void> =>
-  inTurn(QUEUE, async () => {
+  enqueue(QUEUE, async () => {
     await writeText(`${key}:${Date.now()}`, text);
     await removeKeys([key]);
   });
 
 export const removeDraft = (id: string): Promise<void> =>
-  inTurn(QUEUE, () => removeKeys([draftKey(id)]));
+  enqueue(QUEUE, () => removeKeys([draftKey(id)]));

@@ -1,7 +1,8 @@
 import type { Entitlement } from '@/types/subscription';
 import { cachedEntitlementSchema } from '@/types/subscription';
 
-import { inTurn, readValue, removeKeys, writeValue } from './storage.service';
+import { enqueue } from './scheduler.service';
+import { readValue, removeKeys, writeValue } from './storage.service';
 
 const KEY = 'earthshine:entitlement';
 
@@ -15,7 +16,7 @@ export const cacheEntitlement = (
   answer: Entitlement | null,
   now: number,
 ): Promise<void> =>
-  inTurn(KEY, async () => {
+  enqueue(KEY, async () => {
     const cached = await readCachedEntitlement();
     const isKnown =
       cached?.active === answer?.active &&

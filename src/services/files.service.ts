@@ -3,8 +3,11 @@ import type { FileHandle } from 'expo-file-system';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { WriteError } from '@/helpers/errors';
 import { MINUTE } from '@/helpers/time/wallTime';
 import type { FileLabel, ReadableFile, WriteText } from '@/types/files';
+
+import { logAndReturn } from './log.service';
 
 const EXPORTS = 'exports';
 /** Where expo-document-picker puts its copy of a chosen file. */
@@ -13,7 +16,7 @@ const PICKED = 'DocumentPicker';
 /** The app that receives a file may go on reading it after the share sheet has closed. */
 const KEEP_SHARED_FOR = 10 * MINUTE;
 
-let sweep: ReturnType<typeof setTimeout> | undefined;
+let cleanupTimer: ReturnType<typeof setTimeout> | undefined;
 let isPicking = false;
 
 const removeFolder = async (name: string): Promise<void> => {
@@ -22,8 +25,8 @@ const removeFolder = async (name: string): Promise<void> => {
 };
 
 /** What will not go now goes with the next file, or at the next launch. */
-const tidy = (name: string): Promise<void> =>
-  removeFolder(name).catch(() => undefined);
+const tryRemoveFolder = (name: string): Promise<void> =>
+  removeFolder(name).catch(logAndReturn('files.tryRemoveFolder'));
 
 const whileOpen = async <T>(
   handle: FileHandle,
@@ -49,8 +52,8 @@ export const shareFile = async (
   { name, mimeType }: FileLabel,
   fill: (write: WriteText) => Promise<void>,
 ): Promise<'saved' | 'offered'> => {
-  clearTimeout(sweep);
-  await tidy(EXPORTS);
+  clearTimeout(cleanupTimer);
+  await tryRemoveFolder(EXPORTS);
   try {
     const file = new File(Paths.cache, EXPORTS, name);
     file.create({ intermediates: true, overwrite: true });
@@ -58,17 +61,24 @@ export const shareFile = async (
     await whileOpen(file.open(FileMode.WriteOnly), (handle) =>
       fill((text) => {
         const bytes = new TextEncoder().encode(text);
-        if (bytes.length) handle.writeBytes(bytes);
+        try {
+          if (bytes.length) handle.writeBytes(bytes);
+        } catch (error) {
+          throw new WriteError(error);
+        }
         size += bytes.length;
         return size;
       }),
     );
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   } catch (error) {
-    await tidy(EXPORTS);
+    await tryRemoveFolder(EXPORTS);
     throw error;
   }
-  sweep = setTimeout(() => void tidy(EXPORTS), KEEP_SHARED_FOR);
+  cleanupTimer = setTimeout(
+    () => void tryRemoveFolder(EXPORTS),
+    KEEP_SHARED_FOR,
+  );
   return 'offered';
 };
 
@@ -94,7 +104,7 @@ export const pickFile = async <T>(
       }),
     );
   } finally {
-    await tidy(PICKED);
+    await tryRemoveFolder(PICKED);
     isPicking = false;
   }
 };

@@ -7,7 +7,7 @@ export const focusPanel = (panel: View | null): void => {
 };
 
 /** Returns a function that puts focus back. A phone does not tell apps where its screen reader is. */
-export const rememberFocus = (): (() => void) => () => undefined;
+export const captureFocus = (): (() => void) => () => undefined;
 
 /** Props that let the space bar press a control whose role is not `button`. Phones need none. */
 export const spaceKeyProps = (_onPress: () => void): object => ({});

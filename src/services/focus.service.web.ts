@@ -5,7 +5,7 @@ export const focusPanel: typeof native.focusPanel = (panel) => {
     panel.focus({ preventScroll: true });
 };
 
-export const rememberFocus: typeof native.rememberFocus = () => {
+export const captureFocus: typeof native.captureFocus = () => {
   const opener = document.activeElement;
   return () => {
     const isFocusLost = document.activeElement === document.body;

@@ -6,6 +6,7 @@ import { getRandomBytes } from 'expo-crypto';
 import type { PinRecord } from '@/types/lock';
 import { pinRecordSchema } from '@/types/lock';
 
+import { logAndReturn } from './log.service';
 import { readSecret, removeSecret, writeSecret } from './secrets.service';
 import {
   decodeValue,
@@ -42,7 +43,7 @@ export const readPin = async (): Promise<StoredPin> => {
     listKeys('earthshine:'),
     readSecret().then(
       (text) => decodeValue(text, pinRecordSchema),
-      () => null,
+      logAndReturn('pin.readPin', null),
     ),
   ]);
   if (stored?.state !== 'sound') {

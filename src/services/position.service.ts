@@ -8,9 +8,9 @@ import { nearestCity } from '@/helpers/sky/cities';
 import type { Location } from '@/types/preferences';
 
 import { loadCities } from './cities.service';
-import { within } from './scheduler.service';
+import { withTimeout } from './scheduler.service';
 
-const LONGEST_FIX = 15_000;
+const FIX_TIMEOUT = 15_000;
 
 /** About a kilometre, which moves a rise by seconds and keeps a backup from holding an address. */
 const coarse = (degrees: number): number => Number(degrees.toFixed(2));
@@ -20,7 +20,10 @@ export const findDevice = async (): Promise<Location | null> => {
   const { status } = await requestForegroundPermissionsAsync();
   if (status !== 'granted') return null;
   const [{ coords }, cities, { default: zoneAt }] = await Promise.all([
-    within(LONGEST_FIX, getCurrentPositionAsync({ accuracy: Accuracy.Low })),
+    withTimeout(
+      FIX_TIMEOUT,
+      getCurrentPositionAsync({ accuracy: Accuracy.Low }),
+    ),
     loadCities(),
     import('@photostructure/tz-lookup'),
   ]);

@@ -1,7 +1,8 @@
 import type { Preferences } from '@/types/preferences';
 import { DEFAULT_PREFERENCES, preferencesSchema } from '@/types/preferences';
 
-import { inTurn, readValue, writeValue } from './storage.service';
+import { enqueue } from './scheduler.service';
+import { readValue, writeValue } from './storage.service';
 
 const KEY = 'earthshine:preferences';
 
@@ -11,10 +12,10 @@ export const readPreferences = async (): Promise<Preferences> => {
   return stored.state === 'sound' ? stored.value : DEFAULT_PREFERENCES;
 };
 
-export const changePreferences = (
+export const writePreferences = (
   change: (current: Preferences) => Partial<Preferences>,
 ): Promise<Preferences> =>
-  inTurn(KEY, async () => {
+  enqueue(KEY, async () => {
     const current = await readPreferences();
     const next = { ...current, ...change(current) };
     await writeValue(KEY, next);

@@ -2,22 +2,22 @@ import type { OnProgress } from '@/types/files';
 
 export const SLICE_MS = 12;
 /** Reading the clock costs as much as a light step does. */
-const STEPS_PER_LOOK = 8;
+const STEPS_PER_CLOCK_READ = 8;
 
 export const pause = (milliseconds: number): Promise<void> =>
   new Promise((resolve) => setTimeout(resolve, milliseconds));
 
 /** Lets taps and drawing through between slices of long work. */
-export const breathe = (): Promise<void> => pause(0);
+export const yieldToUi = (): Promise<void> => pause(0);
 
 interface SliceOptions {
-  /** Called before each breath. */
+  /** Called before each yield. */
   onProgress?: OnProgress;
-  /** Asked after each breath. */
+  /** Asked after each yield. */
   isWanted?: () => boolean;
 }
 
-/** Visits each item, with a breath after each slice of work. Says whether it reached the end. */
+/** Visits each item, yielding after each slice of work. Says whether it reached the end. */
 export const inSlices = async <Item>(
   items: readonly Item[],
   visit: (item: Item, index: number) => void,
@@ -25,9 +25,9 @@ export const inSlices = async <Item>(
 ): Promise<boolean> => {
   let sliceEnd = performance.now() + SLICE_MS;
   for (let at = 0; at < items.length; at += 1) {
-    if (at % STEPS_PER_LOOK === 0 && performance.now() > sliceEnd) {
+    if (at % STEPS_PER_CLOCK_READ === 0 && performance.now() > sliceEnd) {
       onProgress?.(at / items.length);
-      await breathe();
+      await yieldToUi();
       if (isWanted?.() === false) return false;
       sliceEnd = performance.now() + SLICE_MS;
     }
@@ -37,7 +37,7 @@ export const inSlices = async <Item>(
 };
 
 /** Rejects if the answer has not come in time. */
-export const within = <Answer>(
+export const withTimeout = <Answer>(
   milliseconds: number,
   answer: Promise<Answer>,
 ): Promise<Answer> =>
@@ -48,3 +48,20 @@ export const within = <Answer>(
     );
     void answer.then(resolve, reject).finally(() => clearTimeout(timer));
   });
+
+const queues = new Map<string, Promise<unknown>>();
+
+/** Runs a task once every earlier task of the same queue has ended. */
+export const enqueue = <T>(
+  queue: string,
+  task: () => Promise<T>,
+): Promise<T> => {
+  const result = (queues.get(queue) ?? Promise.resolve()).then(task);
+  queues.set(
+    queue,
+    Promise.allSettled([result]).then(() => undefined),
+  );
+  return result;
+};
+
+export const drainQueues = (): Promise<unknown> => Promise.all(queues.values());

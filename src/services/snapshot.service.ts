@@ -6,16 +6,17 @@ import { buildSnapshot } from '@/helpers/widgets/snapshot';
 import type { Snapshot } from '@/types/snapshot';
 import { snapshotSchema } from '@/types/snapshot';
 
+import { watchAppState } from './appState.service';
 import { usesHour12 } from './locale.service';
+import { logAndReturn, logError } from './log.service';
 import { readPreferences } from './preferences.service';
-import { watchPresence } from './presence.service';
-import { breathe } from './scheduler.service';
-import { inTurn, readValue, SNAPSHOT_KEY, writeValue } from './storage.service';
+import { enqueue, yieldToUi } from './scheduler.service';
+import { readValue, SNAPSHOT_KEY, writeValue } from './storage.service';
 
 type Listener = (snapshot: Snapshot) => void | Promise<void>;
 
 /** Milliseconds that a launch or a return has to itself. */
-const HEAD_START = 2000;
+const REFRESH_DELAY = 2000;
 
 const listeners = new Set<Listener>();
 /** The `clockAt` of the last refresh, or null if any part of it failed. */
@@ -29,7 +30,7 @@ const clockAt = (now: number): string =>
 export const readSnapshot = (): Promise<Snapshot | null> =>
   readValue(SNAPSHOT_KEY, snapshotSchema).then(
     (stored) => (stored.state === 'sound' ? stored.value : null),
-    () => null,
+    logAndReturn('snapshot.readSnapshot', null),
   );
 
 /** Reports each new snapshot, in a slice of its own, for as long as the app runs. */
@@ -43,24 +44,25 @@ const store: Listener = (snapshot) => writeValue(SNAPSHOT_KEY, snapshot);
 const attempt = async (step: () => void | Promise<void>): Promise<void> => {
   try {
     await step();
-  } catch {
+  } catch (error) {
+    logError('snapshot.attempt', error);
     freshFor = null;
   }
 };
 
 /** Works out the sky for the saved Location, stores it and tells the widgets. Never rejects. */
 export const refreshSnapshot = (now: number): Promise<void> =>
-  inTurn(SNAPSHOT_KEY, () =>
+  enqueue(SNAPSHOT_KEY, () =>
     attempt(async () => {
       freshFor = clockAt(now);
       const { settings } = await readPreferences();
       const snapshot = await buildSnapshot(
         now,
         { isSouthern: isSouthern(settings), hour12: usesHour12() },
-        breathe,
+        yieldToUi,
       );
       for (const deliver of [store, ...listeners]) {
-        await breathe();
+        await yieldToUi();
         await attempt(() => deliver(snapshot));
       }
     }),
@@ -80,8 +82,8 @@ export const keepSnapshotFresh = (): void => {
   };
 
   // Android also starts the app with no screen, only to draw a widget.
-  if (AppState.currentState !== 'background') checkIn(HEAD_START);
-  watchPresence((presence) => {
-    if (presence === 'active') checkIn(HEAD_START);
+  if (AppState.currentState !== 'background') checkIn(REFRESH_DELAY);
+  watchAppState((appState) => {
+    if (appState === 'active') checkIn(REFRESH_DELAY);
   });
 };

@@ -1,6 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ZodType } from 'zod';
 
+import { WriteError } from '@/helpers/errors';
+
+import { logError } from './log.service';
+import { drainQueues } from './scheduler.service';
+
 /** Every value is stored as `{ version, value }`. */
 const FORMAT_VERSION = 1;
 
@@ -36,7 +41,8 @@ export const decodeValue = <T>(
     return version === FORMAT_VERSION
       ? { state: 'sound', value: schema.parse(value) }
       : { state: 'damaged', text };
-  } catch {
+  } catch (error) {
+    logError('storage.decode', error);
     return { state: 'damaged', text };
   }
 };
@@ -49,7 +55,9 @@ export const readValue = async <T>(
 
 export const writeText = (key: string, text: string): Promise<void> =>
   isWithinRow(text)
-    ? AsyncStorage.setItem(key, text)
+    ? AsyncStorage.setItem(key, text).catch((error) => {
+        throw new WriteError(error);
+      })
     : Promise.reject(new Error('The value would be too large to read back.'));
 
 export const writeValue = (key: string, value: unknown): Promise<void> =>
@@ -63,26 +71,8 @@ export const removeKeys = async (keys: readonly string[]): Promise<void> => {
   if (keys.length) await AsyncStorage.multiRemove(keys);
 };
 
-const queues = new Map<string, Promise<unknown>>();
-
-/** Runs a task once every earlier task of the same queue has ended. */
-export const inTurn = <T>(
-  queue: string,
-  task: () => Promise<T>,
-): Promise<T> => {
-  const result = (queues.get(queue) ?? Promise.resolve()).then(task);
-  queues.set(
-    queue,
-    result.then(
-      () => undefined,
-      () => undefined,
-    ),
-  );
-  return result;
-};
-
 /** Removes every key, after all writes under way. */
 export const eraseStorage = async (): Promise<void> => {
-  await Promise.all(queues.values());
+  await drainQueues();
   await removeKeys(await listKeys('earthshine:'));
 };

@@ -8,8 +8,8 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { startBackgroundTasks } from '@/actions/background.actions';
 import { launch } from '@/actions/launch.actions';
-import { startUpkeep } from '@/actions/upkeep.actions';
 import { SouthernSky } from '@/components/moon/hemisphere';
 import { isSouthern } from '@/helpers/sky/moonShape';
 import { useLaunchStore } from '@/stores/launch.store';
@@ -17,8 +17,8 @@ import { usePreferencesStore } from '@/stores/preferences.store';
 import { colors } from '@/theme/colors';
 
 import { AppStack } from './AppStack';
+import { ErrorScreen } from './ErrorScreen';
 import { LockGate } from './lock/LockGate';
-import { Trouble } from './Trouble';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -37,7 +37,7 @@ export const App = (): ReactElement => {
 
   useEffect(() => {
     if (status !== 'loading') SplashScreen.hide();
-    return status === 'ready' ? startUpkeep() : undefined;
+    return status === 'ready' ? startBackgroundTasks() : undefined;
   }, [status]);
 
   return (
@@ -47,7 +47,7 @@ export const App = (): ReactElement => {
         <ThemeProvider value={THEME}>
           <SouthernSky value={isTurned}>
             {status === 'failed' && (
-              <Trouble
+              <ErrorScreen
                 title="Your settings could not be read"
                 onRetry={launch}
               />

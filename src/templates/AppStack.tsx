@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { followReminder } from '@/actions/reminders.actions';
+import { handleReminderTap } from '@/actions/reminders.actions';
 import { edition } from '@/services/edition';
 import { usePreferencesStore } from '@/stores/preferences.store';
 import { useSubscriptionStore } from '@/stores/subscription.store';
@@ -33,7 +33,7 @@ export const AppStack = (): ReactElement => {
   const animation = useReducedMotion() ? 'none' : 'default';
 
   useEffect(
-    () => (isIn ? edition.notifier.watchTaps(followReminder) : undefined),
+    () => (isIn ? edition.notifier.watchTaps(handleReminderTap) : undefined),
     [isIn],
   );
 

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Tab } from '@/components/TabBar';
 import { TabBar } from '@/components/TabBar';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/useLayout';
 
 import { TabScene } from './TabScene';
 

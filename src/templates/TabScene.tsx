@@ -2,7 +2,7 @@ import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { OpenTabContext } from '@/hooks/useIsOnOpenTab';
+import { OpenTabContext } from '@/hooks/useVisibility';
 
 interface TabSceneProps {
   routeKey: string;

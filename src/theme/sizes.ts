@@ -2,4 +2,4 @@
 export const WIDE_FROM = 700;
 
 /** The longest line of text that is comfortable to read. */
-export const PAGE_WIDTH = 680;
+export const READING_WIDTH = 680;

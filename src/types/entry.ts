@@ -62,7 +62,7 @@ const placeSchema = z.object({
   /** Pixels of the body above the top of its field. */
   scroll: z.number(),
 });
-/** Where the writer is on the page. */
+/** Where the writer is in the Editor. */
 export type Place = z.infer<typeof placeSchema>;
 
 export const draftSchema = writingSchema.extend({

@@ -8,7 +8,7 @@ import { Touch } from '@/components/Touch';
 import { addMonths, eventsDated } from '@/helpers/sky/calendar';
 import { eventTime } from '@/helpers/sky/eventText';
 import { MONTH_NAMES } from '@/helpers/time/format';
-import { useHour12 } from '@/hooks/useHour12';
+import { useHour12 } from '@/hooks/usePreferences';
 
 interface YearListProps {
   year: string;

@@ -9,7 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { SafeFrame } from '@/components/SafeFrame';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBack } from '@/hooks/useBack';
-import { useIsShort } from '@/hooks/useIsShort';
+import { useIsShort } from '@/hooks/useLayout';
 
 export interface Step {
   title: string;

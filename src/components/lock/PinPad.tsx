@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Touch } from '@/components/Touch';
 import { PIN_DIGITS } from '@/helpers/lock/rules';
 import { countOf } from '@/helpers/text/words';
-import { useIsShort } from '@/hooks/useIsShort';
+import { useIsShort } from '@/hooks/useLayout';
 
 interface KeyProps {
   label: string;

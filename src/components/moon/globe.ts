@@ -1,4 +1,4 @@
-import type { Patch, Place } from '@/content/moonSurface';
+import type { Patch, SurfacePoint } from '@/content/moonSurface';
 import { DEGREE } from '@/helpers/degree';
 import { MOON_RADIUS } from '@/helpers/sky/moonShape';
 
@@ -20,10 +20,10 @@ export const times = <Item>(
 
 /** Follows a great circle. The bearing is in degrees clockwise from north. */
 export const travel = (
-  [east, north]: Place | Patch,
+  [east, north]: SurfacePoint | Patch,
   bearing: number,
   distance: number,
-): Place => {
+): SurfacePoint => {
   const sinNorth = Math.sin(north * DEGREE);
   const cosNorth = Math.cos(north * DEGREE);
   const outward = Math.cos(distance * DEGREE);
@@ -36,13 +36,17 @@ export const travel = (
   ];
 };
 
-export const rimOf = (patch: Patch, corners: number, scale = 1): Place[] =>
+export const rimOf = (
+  patch: Patch,
+  corners: number,
+  scale = 1,
+): SurfacePoint[] =>
   times(corners, (corner) =>
     travel(patch, (360 * corner) / corners, patch[2] * scale),
   );
 
 /** Places on the far side are held at the limb, so nothing needs clipping. */
-const project = ([east, north]: Place): string => {
+const project = ([east, north]: SurfacePoint): string => {
   const nearEast = Math.max(-90, Math.min(90, east));
   const x =
     MOON_RADIUS * Math.cos(north * DEGREE) * Math.sin(nearEast * DEGREE);
@@ -51,5 +55,7 @@ const project = ([east, north]: Place): string => {
 };
 
 /** Many outlines as one SVG path, seen from the Earth. */
-export const pathOf = (outlines: readonly (readonly Place[])[]): string =>
+export const pathOf = (
+  outlines: readonly (readonly SurfacePoint[])[],
+): string =>
   outlines.map((outline) => `M${outline.map(project).join('L')}Z`).join('');

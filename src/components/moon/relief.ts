@@ -1,4 +1,4 @@
-import type { Patch, Place } from '@/content/moonSurface';
+import type { Patch, SurfacePoint } from '@/content/moonSurface';
 import { DEEP_CRATERS } from '@/content/moonSurface';
 import { DEGREE } from '@/helpers/degree';
 
@@ -29,11 +29,14 @@ const CRATERS = [
 ];
 
 /** A crescent inside the rim: on the east for side 1, on the west for -1. */
-const wall = (crater: Patch, side: number, depth: number): Place[] => {
+const wall = (crater: Patch, side: number, depth: number): SurfacePoint[] => {
   const rim = times(7, (step) => travel(crater, side * step * 30, crater[2]));
   const foot = rim
     .slice(1, -1)
-    .map(([east, north]): Place => [east + (crater[0] - east) * depth, north]);
+    .map(([east, north]): SurfacePoint => [
+      east + (crater[0] - east) * depth,
+      north,
+    ]);
   return [...rim, ...foot.reverse()];
 };
 

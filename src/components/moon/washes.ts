@@ -1,4 +1,4 @@
-import type { Patch, Place } from '@/content/moonSurface';
+import type { Patch, SurfacePoint } from '@/content/moonSurface';
 import {
   BRIGHT_CRATERS,
   DARK_PATCHES,
@@ -23,24 +23,34 @@ interface Washes {
   bright: Wash[];
 }
 
-const nudge = ([east, north]: Place, reach: number, random: Random): Place => [
+const nudge = (
+  [east, north]: SurfacePoint,
+  reach: number,
+  random: Random,
+): SurfacePoint => [
   east + ((random() * 2 - 1) * reach) / Math.cos(north * DEGREE),
   north + (random() * 2 - 1) * reach,
 ];
 
 const roughen = (
-  outline: readonly Place[],
+  outline: readonly SurfacePoint[],
   reach: number,
   random: Random,
-): Place[] =>
+): SurfacePoint[] =>
   outline.flatMap((place, index) => {
     const next = outline[(index + 1) % outline.length];
-    const middle: Place = [(place[0] + next[0]) / 2, (place[1] + next[1]) / 2];
+    const middle: SurfacePoint = [
+      (place[0] + next[0]) / 2,
+      (place[1] + next[1]) / 2,
+    ];
     return [nudge(place, reach / 2, random), nudge(middle, reach, random)];
   });
 
 /** Moves a clockwise outline outwards by so many degrees. */
-const swell = (outline: readonly Place[], distance: number): Place[] =>
+const swell = (
+  outline: readonly SurfacePoint[],
+  distance: number,
+): SurfacePoint[] =>
   outline.map((place, index) => {
     const before = outline[(index + outline.length - 1) % outline.length];
     const after = outline[(index + 1) % outline.length];
@@ -49,7 +59,11 @@ const swell = (outline: readonly Place[], distance: number): Place[] =>
     return travel(place, heading - 90, distance);
   });
 
-const shores = (seas: typeof SEAS, margin: number, random: Random): Place[][] =>
+const shores = (
+  seas: typeof SEAS,
+  margin: number,
+  random: Random,
+): SurfacePoint[][] =>
   Object.values(seas).map((shore) =>
     roughen(
       roughen(swell(shore, margin), 1 + Math.abs(margin) * 0.45, random),
@@ -62,14 +76,18 @@ const blots = (
   patches: Record<string, Patch>,
   scale: number,
   random: Random,
-): Place[][] =>
+): SurfacePoint[][] =>
   Object.values(patches).map((patch) => {
     const radius = patch[2] * scale;
     const rim = rimOf(patch, 7 + Math.round(radius), scale);
     return roughen(rim, Math.min(2.5, radius * 0.2), random);
   });
 
-const speckles = (count: number, radius: number, random: Random): Place[][] =>
+const speckles = (
+  count: number,
+  radius: number,
+  random: Random,
+): SurfacePoint[][] =>
   times(count, () => {
     const [east, north] = times(
       2,
@@ -81,7 +99,7 @@ const speckles = (count: number, radius: number, random: Random): Place[][] =>
     );
   });
 
-const rays = (random: Random): Place[][] =>
+const rays = (random: Random): SurfacePoint[][] =>
   Object.values(RAY_SYSTEMS).flatMap((crater) =>
     times(9, (index) => {
       const bearing = (index + random()) * 40;
@@ -98,7 +116,7 @@ const rays = (random: Random): Place[][] =>
     }),
   );
 
-const wash = (opacity: number, ...outlines: Place[][][]): Wash => ({
+const wash = (opacity: number, ...outlines: SurfacePoint[][][]): Wash => ({
   path: pathOf(outlines.flat()),
   opacity,
 });

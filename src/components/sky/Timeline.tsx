@@ -10,7 +10,7 @@ import { formatClock } from '@/helpers/time/format';
 import { nearestMinute } from '@/helpers/time/nearestMinute';
 import { clockOf, HOUR } from '@/helpers/time/wallTime';
 import { zoneTime } from '@/helpers/time/zones';
-import { useHour12 } from '@/hooks/useHour12';
+import { useHour12 } from '@/hooks/usePreferences';
 import { colors } from '@/theme/colors';
 
 const COLORS = { Sun: colors.sun, Moon: colors.moon };

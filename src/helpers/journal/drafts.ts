@@ -42,10 +42,10 @@ export const blankDraft = (id: string, now: number): Draft => {
 };
 
 /** A browser's text field counts a CRLF as one character, which would put the caret out. */
-export const withPlainLineEnds = <Page extends Writing>(page: Page): Page =>
-  page.body.includes('\r')
-    ? { ...page, body: linesOf(page.body).join('\n') }
-    : page;
+export const withPlainLineEnds = <T extends Writing>(writing: T): T =>
+  writing.body.includes('\r')
+    ? { ...writing, body: linesOf(writing.body).join('\n') }
+    : writing;
 
 const isBlank = ({ title, body, emotions }: Writing): boolean =>
   !title.trim() && !body.trim() && !emotions.length;
@@ -57,7 +57,7 @@ export const readsTheSame = (a: Writing, b: Writing): boolean =>
   a.entryAt === b.entryAt &&
   JSON.stringify(a.emotions) === JSON.stringify(b.emotions);
 
-/** A draft is kept once it says something that `origin`, the untouched page, did not. */
+/** A draft is kept once it says something that `origin`, the untouched Editor, did not. */
 export const isWorthKeeping = (draft: Draft, origin: Writing | null): boolean =>
   (draft.isEdit || !isBlank(draft)) && !(origin && readsTheSame(draft, origin));
 

@@ -1,4 +1,4 @@
-import { latestOnly, remember } from '@/helpers/remember';
+import { latestOnly, memoize } from '@/helpers/memoize';
 import { cycleNumber, lunarDetailsAt } from '@/helpers/sky/moon';
 import type { Emotion, Entry, Moment, Writing } from '@/types/entry';
 
@@ -40,7 +40,7 @@ export const writingOf = ({
 });
 
 /** The Editor, Inspiration and Save all ask about the same time. */
-export const momentAt = remember(
+export const momentAt = memoize(
   (entryAt: string): Moment => ({
     entryAt,
     ...lunarDetailsAt(instantOf({ entryAt })),

@@ -1,10 +1,10 @@
-import { remember } from '@/helpers/remember';
+import { memoize } from '@/helpers/memoize';
 import { fold } from '@/helpers/text/fold';
 import { dayOf } from '@/helpers/time/wallTime';
 import type { Entry } from '@/types/entry';
 import type { Filters, Search } from '@/types/search';
 
-export const searchableText = remember(
+export const searchableText = memoize(
   ({ title, body }: Entry) => fold(`${title}\n${body}`),
   new WeakMap(),
 );

@@ -1,4 +1,4 @@
-import { remember } from '@/helpers/remember';
+import { memoize } from '@/helpers/memoize';
 import {
   addDays,
   FIRST_DAY,
@@ -36,7 +36,7 @@ export const eventsDated = (
   types?: readonly SkyEventType[],
 ): SkyEvent[] => eventsBetween(phoneInstant(first), midnightAfter(last), types);
 
-const angleAt = remember(phaseAngleAt);
+const angleAt = memoize(phaseAngleAt);
 
 export const calendarDays = (month: string): CalendarDay[] => {
   const days = Array.from({ length: 31 }, (_, index) =>

@@ -3,7 +3,7 @@ import { SearchSunLongitude } from 'astronomy-engine';
 import LUNAR_ECLIPSES from '@/content/lunarEclipses.json';
 import { METEOR_SHOWERS } from '@/content/meteorShowers';
 import SOLAR_ECLIPSES from '@/content/solarEclipses.json';
-import { remember } from '@/helpers/remember';
+import { memoize } from '@/helpers/memoize';
 import { capitalise } from '@/helpers/text/words';
 import { DAY, dayOf, MINUTE, wallTimeAt } from '@/helpers/time/wallTime';
 import type { PhaseName, SkyEvent, SkyEventType } from '@/types/sky';
@@ -81,7 +81,7 @@ const sunReaches = (longitude: number, year: number): number => {
   return time.date.getTime();
 };
 
-const seasonsAndShowersOf = remember((year: number) => [
+const seasonsAndShowersOf = memoize((year: number) => [
   ...SEASONS.map(([month, type], index) =>
     eventAt(type, `${month} ${type}`, sunReaches(index * 90, year)),
   ),

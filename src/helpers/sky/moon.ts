@@ -1,7 +1,7 @@
 import { EclipticGeoMoon, KM_PER_AU, MoonPhase } from 'astronomy-engine';
 
 import { DEGREE } from '@/helpers/degree';
-import { remember } from '@/helpers/remember';
+import { memoize } from '@/helpers/memoize';
 import { DAY } from '@/helpers/time/wallTime';
 import type { LunarDetails, MajorPhase, PhaseName } from '@/types/sky';
 import { PHASE_NAMES, ZODIAC_SIGNS } from '@/types/sky';
@@ -50,7 +50,7 @@ export const lunarDetailsAt = (instant: number): LunarDetails => {
  * steps from its mean time land within a second, at a third of the cost of
  * `SearchMoonQuarter`, and give every screen the same instant.
  */
-const quarterInstant = remember((quarter: number) => {
+const quarterInstant = memoize((quarter: number) => {
   const degreesPast = (instant: number): number => {
     const turns = phaseAngleAt(instant) / 360 - quarter / 4;
     return (turns - Math.round(turns)) * 360;

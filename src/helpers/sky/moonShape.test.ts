@@ -5,8 +5,8 @@ const crossings = (phaseAngle: number) => {
   const [down, up] = [
     ...litPath(phaseAngle).matchAll(/A([\d.]+) \d+ 0 0 ([01])/g),
   ].map(
-    ([, width, sweep]) =>
-      (Number(width) / MOON_RADIUS) * (sweep === '1' ? 1 : -1),
+    ([, width, cleanupTimer]) =>
+      (Number(width) / MOON_RADIUS) * (cleanupTimer === '1' ? 1 : -1),
   );
   return { limb: down, terminator: -up };
 };

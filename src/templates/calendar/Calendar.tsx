@@ -11,7 +11,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Segments } from '@/components/Segments';
 import { formatDay } from '@/helpers/time/format';
 import { monthOf, phoneDay } from '@/helpers/time/wallTime';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/useLayout';
 import { useNow } from '@/hooks/useNow';
 
 import { DayView } from './DayView';

@@ -3,18 +3,22 @@ import type { ReactElement } from 'react';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { flushDraft } from '@/actions/autosave.actions';
-import { leavePage, openPage, renewFreshPage } from '@/actions/editor.actions';
+import { flushDraft } from '@/actions/editor/autosave.actions';
+import {
+  endSession,
+  openDraft,
+  renewBlankDraft,
+} from '@/actions/editor/session.actions';
 import type { EditorRequest } from '@/actions/navigation.actions';
 import { goBack } from '@/actions/navigation.actions';
 import { Button } from '@/components/Button';
 import { Loading } from '@/components/Loading';
 import { SafeFrame } from '@/components/SafeFrame';
-import { usePresence } from '@/hooks/usePresence';
+import { useAppState } from '@/hooks/useAppState';
 import { useEditorStore } from '@/stores/editor.store';
-import { Trouble } from '@/templates/Trouble';
+import { ErrorScreen } from '@/templates/ErrorScreen';
 
-import { EditorPage } from './EditorPage';
+import { EditorLayout } from './EditorLayout';
 
 interface EditorNavigation {
   setParams: (params: EditorRequest) => void;
@@ -24,43 +28,43 @@ export const Editor = (): ReactElement => {
   const { id, carry } = useLocalSearchParams<EditorRequest>();
   const navigation = useNavigation<EditorNavigation>();
   const openId = useEditorStore(({ draft }) => draft?.id);
-  const isUnreadable = useEditorStore((state) => state.isUnreadable);
+  const isUnreadable = useEditorStore((state) => state.status === 'unreadable');
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
     let isWanted = true;
-    void openPage({ id, carry }, () => isWanted);
+    void openDraft({ id, carry }, () => isWanted);
     return () => {
       isWanted = false;
     };
   }, [id, carry, attempt]);
 
-  // With its id in the address, a reload comes back to this page.
+  // With its id in the address, a reload comes back to this draft.
   useEffect(() => {
     if (openId) navigation.setParams({ id: openId });
   }, [openId, navigation]);
 
-  useEffect(() => () => void leavePage(), []);
+  useEffect(() => () => void endSession(), []);
 
-  usePresence((presence) =>
-    presence === 'active' ? renewFreshPage() : void flushDraft(),
+  useAppState((appState) =>
+    appState === 'active' ? renewBlankDraft() : void flushDraft(),
   );
 
   if (isUnreadable) {
     return (
-      <Trouble
+      <ErrorScreen
         title="This draft could not be read"
         onRetry={() => setAttempt(attempt + 1)}
       >
         <Button kind="link" label="Back" onPress={goBack} />
-      </Trouble>
+      </ErrorScreen>
     );
   }
   return (
     <View className="flex-1 bg-page">
       <SafeFrame toBottomEdge>
         {openId ? (
-          <EditorPage key={openId} />
+          <EditorLayout key={openId} />
         ) : (
           <Loading label="Opening your page" />
         )}

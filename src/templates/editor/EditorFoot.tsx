@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useHasSheet } from '@/hooks/useHasSheet';
+import { useHasSheet } from '@/hooks/useDraft';
 
 interface EditorFootProps {
   children: ReactNode;

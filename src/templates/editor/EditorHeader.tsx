@@ -2,31 +2,34 @@ import type { ReactElement, ReactNode } from 'react';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { closePage } from '@/actions/editor.actions';
-import { discardPage, savePage } from '@/actions/save.actions';
+import {
+  closeEditor,
+  discardDraft,
+  saveDraft,
+} from '@/actions/editor/session.actions';
 import { Button } from '@/components/Button';
 import { Confirmation } from '@/components/Confirmation';
 import { IconButton } from '@/components/IconButton';
 import { useDraft } from '@/hooks/useDraft';
 import { useEditorStore } from '@/stores/editor.store';
 
-import { DraftStatus } from './DraftStatus';
+import { DraftStatusText } from './DraftStatusText';
 
 interface EditorHeaderProps {
-  /** Tools that take the place of the draft's status when the page is short of room. */
+  /** Tools that take the place of the draft's status when the Editor is short of room. */
   children?: ReactNode;
 }
 
 export const EditorHeader = ({ children }: EditorHeaderProps): ReactElement => {
-  const hasDraft = useEditorStore(({ keeping }) => keeping !== 'nothing');
-  const isEnding = useEditorStore((state) => state.isEnding);
+  const hasDraft = useEditorStore(({ draftStatus }) => draftStatus !== 'none');
+  const isSubmitting = useEditorStore((state) => state.status === 'submitting');
   const isEdit = useDraft((draft) => draft.isEdit);
   const [isDiscarding, setDiscarding] = useState(false);
   return (
     <View className="flex-row items-center gap-1 py-2 pl-1 pr-4">
-      <IconButton icon="close" label="Close" onPress={closePage} />
+      <IconButton icon="close" label="Close" onPress={closeEditor} />
       <View className="flex-1 flex-row flex-wrap items-center justify-end">
-        {children || <DraftStatus />}
+        {children || <DraftStatusText />}
         {hasDraft && (
           <IconButton
             icon="trash-can-outline"
@@ -35,7 +38,7 @@ export const EditorHeader = ({ children }: EditorHeaderProps): ReactElement => {
           />
         )}
       </View>
-      <Button label="Save" disabled={isEnding} onPress={savePage} />
+      <Button label="Save" disabled={isSubmitting} onPress={saveDraft} />
       {isDiscarding && (
         <Confirmation
           title={isEdit ? 'Discard these changes?' : 'Discard this draft?'}
@@ -45,7 +48,7 @@ export const EditorHeader = ({ children }: EditorHeaderProps): ReactElement => {
               : 'What you have written here will be gone for good.'
           }
           action="Discard"
-          onConfirm={discardPage}
+          onConfirm={discardDraft}
           onClose={() => setDiscarding(false)}
         />
       )}

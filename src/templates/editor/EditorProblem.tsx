@@ -16,7 +16,9 @@ const copyDraft = (): void => {
 
 export const EditorProblem = (): ReactElement | null => {
   const message = useEditorStore(({ problem }) => problem?.message);
-  const isUnstored = useEditorStore(({ keeping }) => keeping === 'failed');
+  const isUnstored = useEditorStore(
+    ({ draftStatus }) => draftStatus === 'failed',
+  );
   return message || isUnstored ? (
     <Notice message={message ?? NOT_STORED}>
       {isUnstored && (

@@ -21,7 +21,7 @@ export const EditorToolbar = ({
   emotions,
   inspiration,
 }: EditorToolbarProps): ReactElement => (
-  <View className="w-full max-w-page self-center px-4 pb-2 pt-1">
+  <View className="w-full max-w-reading self-center px-4 pb-2 pt-1">
     <RecordedEmotions
       emotions={useDraft((draft) => draft.emotions)}
       onPress={emotions.onPress}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { changeEmotions } from '@/actions/writing.actions';
+import { changeEmotions } from '@/actions/editor/edits.actions';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Column';
 import { EmotionPicker } from '@/components/editor/EmotionPicker';

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { changeMoment } from '@/actions/writing.actions';
+import { changeMoment } from '@/actions/editor/edits.actions';
 import { MomentPicker } from '@/components/editor/MomentPicker';
 import { MoonLine } from '@/components/moon/MoonLine';
 import { Touch } from '@/components/Touch';
 import { moonSummary } from '@/helpers/sky/moonText';
 import { formatMoment } from '@/helpers/time/format';
 import { useDraftMoment } from '@/hooks/useDraft';
-import { useHour12 } from '@/hooks/useHour12';
+import { useHour12 } from '@/hooks/usePreferences';
 import { useEditorStore } from '@/stores/editor.store';
 
 interface MoonBarProps {

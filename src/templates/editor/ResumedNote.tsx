@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { startFreshPage } from '@/actions/editor.actions';
+import { startNewDraft } from '@/actions/editor/session.actions';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { useEditorStore } from '@/stores/editor.store';
@@ -16,7 +16,7 @@ export const ResumedNote = (): ReactElement | null => {
             ? 'Added to your unfinished draft'
             : 'Continuing your draft'}
         </AppText>
-        <Button kind="link" label="Fresh page" onPress={startFreshPage} />
+        <Button kind="link" label="Fresh page" onPress={startNewDraft} />
       </View>
     )
   );

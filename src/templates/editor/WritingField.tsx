@@ -3,11 +3,11 @@ import { memo } from 'react';
 import type { TextInputProps } from 'react-native';
 import { TextInput } from 'react-native';
 
-import { moveToBody } from '@/actions/place.actions';
+import { moveToBody } from '@/actions/editor/caret.actions';
 import { LengthCounter } from '@/components/editor/LengthCounter';
 import type { TextField } from '@/helpers/journal/rules';
+import { useCaret } from '@/hooks/useCaret';
 import { useDraft } from '@/hooks/useDraft';
-import { useWritersPlace } from '@/hooks/useWritersPlace';
 import { colors } from '@/theme/colors';
 
 const FIELDS: Record<TextField, TextInputProps> = {
@@ -40,7 +40,7 @@ export const WritingField = memo(function WritingField({
   isWaiting,
 }: WritingFieldProps): ReactElement {
   const text = useDraft((draft) => draft[field]);
-  const input = useWritersPlace(field, text, isWaiting);
+  const input = useCaret(field, text, isWaiting);
   return (
     <>
       <TextInput

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { goBack } from '@/actions/navigation.actions';
 import { Heading } from '@/components/Heading';
-import { Page } from '@/components/Page';
+import { ScrollScreen } from '@/components/ScrollScreen';
 import { eventsOfYearAhead } from '@/helpers/sky/events';
 import { useNow } from '@/hooks/useNow';
 import { SkyAlertsSection } from '@/templates/settings/SkyAlertsSection';
@@ -11,7 +11,7 @@ import { EventRow } from '@/templates/sky/EventRow';
 export const Events = (): ReactElement => {
   const now = useNow();
   return (
-    <Page title="Events" onBack={goBack}>
+    <ScrollScreen title="Events" onBack={goBack}>
       <SkyAlertsSection />
       <Heading variant="small" tone="muted" className="-mb-2">
         The year ahead
@@ -19,6 +19,6 @@ export const Events = (): ReactElement => {
       {eventsOfYearAhead(now).map((event) => (
         <EventRow key={event.id} event={event} datePattern="ddd D MMM YYYY" />
       ))}
-    </Page>
+    </ScrollScreen>
   );
 };

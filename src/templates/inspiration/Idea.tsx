@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { carry } from '@/actions/carry.actions';
 import { copyText } from '@/actions/clipboard.actions';
+import { carry } from '@/actions/editor/edits.actions';
 import type { IdeaCardProps } from '@/components/inspiration/IdeaCard';
 import { IdeaCard } from '@/components/inspiration/IdeaCard';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/useLayout';
 import type { Carriable } from '@/types/inspiration';
 
 interface IdeaProps extends Pick<

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { closeInspiration } from '@/actions/carry.actions';
+import { closeInspiration } from '@/actions/editor/edits.actions';
 import { SheetHeader } from '@/components/SheetHeader';
 import { useDialog } from '@/hooks/useDialog';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/useLayout';
 import { useSwipeDown } from '@/hooks/useSwipeDown';
 import { useEditorStore } from '@/stores/editor.store';
 
@@ -44,4 +44,4 @@ const Panel = (): ReactElement => {
 
 /** A plain view in the Editor's own tree, so that the text field is never remounted. */
 export const Inspiration = (): ReactElement | null =>
-  useEditorStore((state) => state.isInspiring) ? <Panel /> : null;
+  useEditorStore((state) => state.isInspirationOpen) ? <Panel /> : null;

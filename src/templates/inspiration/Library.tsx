@@ -12,23 +12,23 @@ import { NewMoonIdeas } from './NewMoonIdeas';
 import { PhaseGroups } from './PhaseGroups';
 import { SkyIdeas } from './SkyIdeas';
 
-const SHELVES = ['Prompts', 'Reflections', 'Sky'] as const;
+const SEGMENTS = ['Prompts', 'Reflections', 'Sky'] as const;
 
 export const Library = memo(function Library(): ReactElement {
   const moment = useDraftMoment();
-  const [shelf, setShelf] = useState<(typeof SHELVES)[number]>('Prompts');
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('Prompts');
   return (
     <>
       <View className="px-4 pb-2">
-        <Segments names={SHELVES} chosen={shelf} onChoose={setShelf} />
+        <Segments names={SEGMENTS} chosen={segment} onChoose={setSegment} />
       </View>
-      <Column key={shelf + moment.phaseName} className="gap-2 px-4 pb-4">
-        {shelf === 'Prompts' && <NewMoonIdeas moment={moment} />}
-        {shelf === 'Sky' ? (
+      <Column key={segment + moment.phaseName} className="gap-2 px-4 pb-4">
+        {segment === 'Prompts' && <NewMoonIdeas moment={moment} />}
+        {segment === 'Sky' ? (
           <SkyIdeas moment={moment} />
         ) : (
           <PhaseGroups
-            prompts={shelf === 'Prompts' ? PHASE_PROMPTS : REFLECTIONS}
+            prompts={segment === 'Prompts' ? PHASE_PROMPTS : REFLECTIONS}
             ownPhase={moment.phaseName}
           />
         )}

@@ -7,8 +7,7 @@ import { instantOf } from '@/helpers/journal/entries';
 import { eventsBetween } from '@/helpers/sky/events';
 import { eventNote, eventTime } from '@/helpers/sky/eventText';
 import { DAY, dayOf } from '@/helpers/time/wallTime';
-import { useHour12 } from '@/hooks/useHour12';
-import { useLocation } from '@/hooks/useLocation';
+import { useHour12, useLocation } from '@/hooks/usePreferences';
 import { useSignCard } from '@/hooks/useSignCard';
 import type { Moment } from '@/types/entry';
 

@@ -9,6 +9,7 @@ import { showToast } from '@/actions/toast.actions';
 import { Button } from '@/components/Button';
 import { Confirmation } from '@/components/Confirmation';
 import { plainTextOf } from '@/helpers/journal/entries';
+import { logError } from '@/services/log.service';
 import type { Entry } from '@/types/entry';
 
 interface EntryActionsProps {
@@ -20,7 +21,10 @@ export const EntryActions = ({ entry }: EntryActionsProps): ReactElement => {
   const remove = (): Promise<void> =>
     deleteEntry(entry.id).then(
       () => showToast('Entry deleted'),
-      () => showToast('The entry could not be deleted. Try again.'),
+      (error) => {
+        logError('journal.delete', error);
+        showToast('The entry could not be deleted. Try again.');
+      },
     );
   return (
     <View className="flex-row flex-wrap gap-2 py-3">

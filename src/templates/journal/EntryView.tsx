@@ -13,7 +13,7 @@ import { excerptOf } from '@/helpers/journal/excerpt';
 import { lastTimeAtPhase } from '@/helpers/journal/order';
 import { shorten } from '@/helpers/text/cut';
 import { formatDayFrom, formatMoment } from '@/helpers/time/format';
-import { useHour12 } from '@/hooks/useHour12';
+import { useHour12 } from '@/hooks/usePreferences';
 import { useJournalStore } from '@/stores/journal.store';
 import type { Entry } from '@/types/entry';
 
@@ -72,7 +72,7 @@ export const EntryView = ({
           </Touch>
         )}
       </Column>
-      <View className={`w-full max-w-page self-center ${margin}`}>
+      <View className={`w-full max-w-reading self-center ${margin}`}>
         <EntryActions entry={entry} />
       </View>
     </View>

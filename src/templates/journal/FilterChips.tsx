@@ -12,7 +12,7 @@ import { Sheet } from '@/components/Sheet';
 import { phaseLabel } from '@/helpers/sky/moon';
 import { capitalise } from '@/helpers/text/words';
 import { toggled } from '@/helpers/toggled';
-import { useFirstPaneWidth } from '@/hooks/useFirstPaneWidth';
+import { useFirstPaneWidth } from '@/hooks/useLayout';
 import { useSearchStore } from '@/stores/search.store';
 import { emotionColors } from '@/theme/colors';
 import { EMOTIONS } from '@/types/entry';

@@ -7,7 +7,7 @@ import { PaneHint } from '@/components/PaneHint';
 import { Panes } from '@/components/Panes';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useEntry } from '@/hooks/useEntry';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/useLayout';
 
 import { EntryView } from './EntryView';
 import { FilterChips } from './FilterChips';

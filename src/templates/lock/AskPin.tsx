@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useEffect, useState } from 'react';
 
-import { boundWait, checkPin } from '@/actions/pin.actions';
+import { checkPin, clampWait } from '@/actions/pin.actions';
 import { AppText } from '@/components/AppText';
 import { PadMessage } from '@/components/lock/PadMessage';
 import { PinPad } from '@/components/lock/PinPad';
@@ -23,7 +23,7 @@ export const AskPin = ({ hint, onRight }: AskPinProps): ReactElement => {
   const [misses, setMisses] = useState(0);
 
   useEffect(() => {
-    void boundWait();
+    void clampWait();
   }, [now]);
 
   const check = async (pin: string): Promise<void> =>

@@ -9,6 +9,7 @@ import {
 } from '@/actions/lock.actions';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { logAndReturn } from '@/services/log.service';
 import type { Challenge } from '@/stores/lock.store';
 import { useLockStore } from '@/stores/lock.store';
 
@@ -54,7 +55,7 @@ export const CHALLENGES: Record<Challenge, ReactElement> = {
       {/* A second failure leaves this message in place. */}
       <Button
         label="Try again"
-        onPress={() => loadLock().catch(() => undefined)}
+        onPress={() => loadLock().catch(logAndReturn('challenges.CHALLENGES'))}
       />
     </EmptyState>
   ),

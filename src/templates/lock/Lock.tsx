@@ -8,7 +8,7 @@ import { Moon } from '@/components/moon/Moon';
 import { SafeFrame } from '@/components/SafeFrame';
 import { phaseAngleAt } from '@/helpers/sky/moon';
 import { useDialog } from '@/hooks/useDialog';
-import { useIsShort } from '@/hooks/useIsShort';
+import { useIsShort } from '@/hooks/useLayout';
 import { useNow } from '@/hooks/useNow';
 import type { Challenge } from '@/stores/lock.store';
 

@@ -2,11 +2,11 @@ import { usePreventScreenCapture } from 'expo-screen-capture';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
-import { followPresence } from '@/actions/lock.actions';
+import { handleAppStateChange } from '@/actions/lock.actions';
 import { Covered } from '@/components/Covered';
-import { AboveEverything } from '@/components/lock/AboveEverything';
+import { WindowOverlay } from '@/components/lock/WindowOverlay';
 import { Moon } from '@/components/moon/Moon';
-import { usePresence } from '@/hooks/usePresence';
+import { useAppState } from '@/hooks/useAppState';
 import { useLockStore } from '@/stores/lock.store';
 
 import { Lock } from './Lock';
@@ -27,7 +27,7 @@ export const LockGate = ({ children }: LockGateProps): ReactElement => {
   const hasOpened = useLockStore((state) => state.hasOpened);
   const hasPin = useLockStore(({ record }) => record !== null);
   const needsCover = useLockStore(({ isAway }) => isAway && hasPin);
-  usePresence(followPresence);
+  useAppState(handleAppStateChange);
 
   return (
     <>
@@ -39,7 +39,7 @@ export const LockGate = ({ children }: LockGateProps): ReactElement => {
         <Covered when={challenge !== null}>{hasOpened && children}</Covered>
       </View>
       {(challenge || needsCover) && (
-        <AboveEverything>
+        <WindowOverlay>
           {challenge ? (
             <Lock challenge={challenge} />
           ) : (
@@ -47,7 +47,7 @@ export const LockGate = ({ children }: LockGateProps): ReactElement => {
               <Moon phaseAngle={50} size={120} />
             </View>
           )}
-        </AboveEverything>
+        </WindowOverlay>
       )}
     </>
   );

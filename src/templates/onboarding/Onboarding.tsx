@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { updateProfile } from '@/actions/preferences.actions';
+import { changeProfile } from '@/actions/preferences.actions';
 import type { Step } from '@/components/guide/Steps';
 import { Steps } from '@/components/guide/Steps';
 import { LocationSection } from '@/templates/settings/LocationSection';
@@ -23,5 +23,5 @@ const STEPS: readonly Step[] = [
 ];
 
 export const Onboarding = (): ReactElement => (
-  <Steps steps={STEPS} onDone={() => updateProfile({ onboarded: true })} />
+  <Steps steps={STEPS} onDone={() => changeProfile({ onboarded: true })} />
 );

@@ -12,7 +12,7 @@ import { Panes } from '@/components/Panes';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Segments } from '@/components/Segments';
 import { useEntry } from '@/hooks/useEntry';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/useLayout';
 import { useJournalStore } from '@/stores/journal.store';
 import { EntryView } from '@/templates/journal/EntryView';
 import { JournalNotice } from '@/templates/journal/JournalNotice';

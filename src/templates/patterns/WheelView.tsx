@@ -10,7 +10,7 @@ import { entriesOnWheel, TIME_FRAMES } from '@/helpers/insights/wheel';
 import { phaseAngleAt } from '@/helpers/sky/moon';
 import { capitalise } from '@/helpers/text/words';
 import { toggled } from '@/helpers/toggled';
-import { useFirstPaneWidth } from '@/hooks/useFirstPaneWidth';
+import { useFirstPaneWidth } from '@/hooks/useLayout';
 import { useNow } from '@/hooks/useNow';
 import { emotionColors } from '@/theme/colors';
 import type { Emotion } from '@/types/entry';

@@ -10,7 +10,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Heading } from '@/components/Heading';
 import { Moon } from '@/components/moon/Moon';
-import { Page } from '@/components/Page';
+import { ScrollScreen } from '@/components/ScrollScreen';
 import { SettingsButton } from '@/templates/settings/SettingsButton';
 
 import { Plans } from './Plans';
@@ -21,7 +21,7 @@ export const Paywall = (): ReactElement => {
   }, []);
 
   return (
-    <Page title="Earthshine" control={<SettingsButton />}>
+    <ScrollScreen title="Earthshine" control={<SettingsButton />}>
       <View className="w-full max-w-dialog grow justify-center gap-3 self-center">
         <View className="items-center gap-2 pb-3">
           <Moon phaseAngle={55} size={120} />
@@ -46,6 +46,6 @@ export const Paywall = (): ReactElement => {
           uploaded, and you can always export it from Settings.
         </AppText>
       </View>
-    </Page>
+    </ScrollScreen>
   );
 };

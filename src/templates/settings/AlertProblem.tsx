@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import {
   enableInSystemSettings,
-  followSettings,
+  handleSettingsChange,
 } from '@/actions/reminders.actions';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
@@ -28,7 +28,11 @@ export const AlertProblem = (): ReactElement | null => {
         </Notice>
       ) : (
         <Notice message="Your reminders could not be scheduled.">
-          <Button kind="link" label="Try again" onPress={followSettings} />
+          <Button
+            kind="link"
+            label="Try again"
+            onPress={handleSettingsChange}
+          />
         </Notice>
       )}
     </View>

@@ -15,10 +15,11 @@ import { JournalNotice } from '@/templates/journal/JournalNotice';
 import { RestoreChoice } from './RestoreChoice';
 
 const TransferDialog = (): ReactElement | null => {
-  const { work, backup, heldBack, offeredAt, report } = useTransferStore();
-  if (work) return <ProgressDialog {...work} />;
-  if (backup) return <RestoreChoice backup={backup} />;
-  if (heldBack) {
+  const { transfer } = useTransferStore();
+  if (transfer.step === 'working') return <ProgressDialog {...transfer} />;
+  if (transfer.step === 'choosing')
+    return <RestoreChoice backup={transfer.backup} />;
+  if (transfer.step === 'incomplete') {
     return (
       <Dialog
         title="The file would be incomplete"
@@ -28,13 +29,13 @@ const TransferDialog = (): ReactElement | null => {
           { label: 'Cancel', kind: 'plain', onPress: dismissTransfer },
           {
             label: 'Export the rest',
-            onPress: () => exportJournal(heldBack, true),
+            onPress: () => exportJournal(transfer.kind, true),
           },
         ]}
       />
     );
   }
-  if (offeredAt) {
+  if (transfer.step === 'shared') {
     return (
       <Dialog
         title="Did you save the backup?"
@@ -42,20 +43,18 @@ const TransferDialog = (): ReactElement | null => {
         onClose={dismissTransfer}
         actions={[
           { label: 'Not yet', kind: 'plain', onPress: dismissTransfer },
-          { label: 'I saved it', onPress: () => recordBackup(offeredAt) },
+          { label: 'I saved it', onPress: () => recordBackup(transfer.madeAt) },
         ]}
       />
     );
   }
-  return (
-    report && (
-      <Dialog
-        {...report}
-        onClose={dismissTransfer}
-        actions={[{ label: 'OK', onPress: dismissTransfer }]}
-      />
-    )
-  );
+  return transfer.step === 'report' ? (
+    <Dialog
+      {...transfer}
+      onClose={dismissTransfer}
+      actions={[{ label: 'OK', onPress: dismissTransfer }]}
+    />
+  ) : null;
 };
 
 export const BackupSection = (): ReactElement => {

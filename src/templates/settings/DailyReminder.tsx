@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { updateSettings } from '@/actions/preferences.actions';
+import { changeSettings } from '@/actions/preferences.actions';
 import { PickerField } from '@/components/PickerField';
 import { Row } from '@/components/Row';
 import { useStoredField } from '@/hooks/useStoredField';
@@ -11,7 +11,7 @@ const FIRST_TIME = '21:00';
 export const DailyReminder = (): ReactElement => {
   const time = usePreferencesStore(({ settings }) => settings.reminderTime);
   const [shown, change] = useStoredField(time, (reminderTime) =>
-    reminderTime ? updateSettings({ reminderTime }) : null,
+    reminderTime ? changeSettings({ reminderTime }) : null,
   );
   return (
     <>
@@ -21,7 +21,7 @@ export const DailyReminder = (): ReactElement => {
         detail="Skipped once you have written that day"
         isOn={time !== null}
         onPress={() =>
-          updateSettings({ reminderTime: time ? null : FIRST_TIME })
+          changeSettings({ reminderTime: time ? null : FIRST_TIME })
         }
       />
       {time && (

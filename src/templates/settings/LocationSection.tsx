@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 
-import { updateSettings } from '@/actions/preferences.actions';
+import { changeSettings } from '@/actions/preferences.actions';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { zoneLabel } from '@/helpers/time/zones';
-import { useLocation } from '@/hooks/useLocation';
+import { useLocation } from '@/hooks/usePreferences';
 
 import { LocationSheet } from './LocationSheet';
 
@@ -26,7 +26,7 @@ export const LocationSection = (): ReactElement => {
           kind="link"
           label="Remove location"
           className="self-start"
-          onPress={() => updateSettings({ location: null })}
+          onPress={() => changeSettings({ location: null })}
         />
       )}
       {isChoosing && <LocationSheet onClose={() => setChoosing(false)} />}

@@ -7,7 +7,7 @@ import { Column } from '@/components/Column';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
-import { hasBiometrics } from '@/services/identity.service';
+import { hasBiometrics } from '@/services/biometrics.service';
 import { useLockStore } from '@/stores/lock.store';
 import { AskPin } from '@/templates/lock/AskPin';
 import { ChoosePin } from '@/templates/lock/ChoosePin';

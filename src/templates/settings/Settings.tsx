@@ -2,10 +2,10 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { refreshExternalState } from '@/actions/background.actions';
 import { goBack } from '@/actions/navigation.actions';
-import { catchUp } from '@/actions/upkeep.actions';
-import { Page } from '@/components/Page';
 import { Row } from '@/components/Row';
+import { ScrollScreen } from '@/components/ScrollScreen';
 import { Section } from '@/components/Section';
 import { edition } from '@/services/edition';
 import { useSubscriptionStore } from '@/stores/subscription.store';
@@ -24,7 +24,7 @@ export const Settings = (): ReactElement => {
   const hasAccess = useSubscriptionStore((state) => state.hasAccess);
   const { ExtraSettings } = edition;
   return (
-    <Page title="Settings" onBack={goBack}>
+    <ScrollScreen title="Settings" onBack={goBack}>
       {hasAccess && (
         <>
           <LocationSection />
@@ -46,7 +46,7 @@ export const Settings = (): ReactElement => {
           />
         </Section>
       )}
-      {ExtraSettings && <ExtraSettings onChange={catchUp} />}
-    </Page>
+      {ExtraSettings && <ExtraSettings onChange={refreshExternalState} />}
+    </ScrollScreen>
   );
 };

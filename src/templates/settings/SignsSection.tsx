@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { updateProfile } from '@/actions/preferences.actions';
+import { changeProfile } from '@/actions/preferences.actions';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { PickerField } from '@/components/PickerField';
@@ -21,7 +21,7 @@ export const SignsSection = (): ReactElement => {
   const [birthday, changeBirthday] = useStoredField(profile.birthday, (day) =>
     day && birthdayProblem(day, today)
       ? null
-      : updateProfile({ birthday: day || null }),
+      : changeProfile({ birthday: day || null }),
   );
   const problem = birthday && birthdayProblem(birthday, today);
 
@@ -47,14 +47,14 @@ export const SignsSection = (): ReactElement => {
         signs={ZODIAC_SIGNS}
         sign={western}
         chosen={profile.westernSign}
-        onChoose={(westernSign) => updateProfile({ westernSign })}
+        onChoose={(westernSign) => changeProfile({ westernSign })}
       />
       <SignRow
         label="Chinese sign"
         signs={CHINESE_SIGNS}
         sign={chinese}
         chosen={profile.chineseSign}
-        onChoose={(chineseSign) => updateProfile({ chineseSign })}
+        onChoose={(chineseSign) => changeProfile({ chineseSign })}
       />
     </Section>
   );

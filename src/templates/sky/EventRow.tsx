@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { EventGlyph } from '@/components/sky/EventGlyph';
 import { eventNote, eventTime } from '@/helpers/sky/eventText';
-import { useHour12 } from '@/hooks/useHour12';
-import { useLocation } from '@/hooks/useLocation';
+import { useHour12, useLocation } from '@/hooks/usePreferences';
 import type { SkyEvent } from '@/types/sky';
 
 import { WriteAbout } from './WriteAbout';

@@ -9,8 +9,8 @@ import { skyDayAt } from '@/helpers/sky/riseSet';
 import { formatDay } from '@/helpers/time/format';
 import { dayOf, phoneTime } from '@/helpers/time/wallTime';
 import { zoneLabel, zoneTime } from '@/helpers/time/zones';
-import { useLocation } from '@/hooks/useLocation';
 import { useNow } from '@/hooks/useNow';
+import { useLocation } from '@/hooks/usePreferences';
 import { LocationSheet } from '@/templates/settings/LocationSheet';
 import type { Location } from '@/types/preferences';
 

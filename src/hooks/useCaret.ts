@@ -1,0 +1,147 @@
+import type { RefObject } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
+
+import {
+  recordBlur,
+  recordFocus,
+  recordPlace,
+} from '@/actions/editor/caret.actions';
+import { changeText } from '@/actions/editor/edits.actions';
+import { caretAt } from '@/helpers/journal/drafts';
+import type { TextField } from '@/helpers/journal/rules';
+import { readPlace, restorePlace, showCaret } from '@/services/caret.service';
+import { useEditorStore } from '@/stores/editor.store';
+
+import { useIsCovered } from './useVisibility';
+
+/** How long a phone may go on reporting its own idea of the selection after taking focus. */
+const SETTLING_MS = 300;
+
+/** Whether the selections that a phone's field reports are the writer's. */
+type Tracking =
+  | { state: 'blurred' }
+  /** It has just taken focus, and may report a selection of its own. */
+  | { state: 'settling'; until: number }
+  /** The writer has pressed or typed in it. */
+  | { state: 'live' };
+
+type FieldProps = TextInputProps & { ref: RefObject<TextInput | null> };
+
+/**
+ * Ties a text input to the open draft: it records the writer's place while they
+ * write, holds it still while they are elsewhere, and puts them back in it.
+ */
+export const useCaret = (
+  field: TextField,
+  text: string,
+  isWaiting: boolean,
+): FieldProps => {
+  const ref = useRef<TextInput>(null);
+  const tracking = useRef<Tracking>({ state: 'blurred' });
+  const lastRequest = useRef<unknown>(null);
+  const lastSize = useRef({ width: 0, height: 0 });
+  const caretRequest = useEditorStore((state) => state.caretRequest);
+  const status = useEditorStore((state) => state.status);
+  const isCovered = useIsCovered();
+  const isAway = status !== 'editing' || isCovered || isWaiting;
+  // A phone ignores focus() until the screen has slid in, but honours this.
+  const [autoFocus] = useState(
+    () => !isAway && useEditorStore.getState().draft?.place.focus === field,
+  );
+
+  const isFocused = (): boolean => tracking.current.state !== 'blurred';
+  const isSettling = (): boolean =>
+    tracking.current.state === 'settling' &&
+    performance.now() < tracking.current.until;
+  const startSettling = (): void => {
+    tracking.current = {
+      state: 'settling',
+      until: performance.now() + SETTLING_MS,
+    };
+  };
+
+  /** Says whether the field could be asked. */
+  const askField = (): boolean => {
+    const place = ref.current && readPlace(ref.current);
+    if (!place) return false;
+    const { selection, scroll } = place;
+    recordPlace({ [field]: selection, ...(field === 'body' && { scroll }) });
+    return true;
+  };
+
+  const revealCaret = (): void => {
+    if (field !== 'body' || !ref.current) return;
+    showCaret(ref.current);
+    askField();
+  };
+
+  // The request is passed in: inside memo(), React 19.2 keeps an effect event's first closure.
+  const restore = useEffectEvent((request: typeof caretRequest) => {
+    const place = useEditorStore.getState().draft?.place;
+    if (!place || !ref.current) return;
+    const takesFocus = place.focus === field;
+    if (takesFocus) startSettling();
+    restorePlace(
+      ref.current,
+      { selection: place[field], scroll: place.scroll },
+      takesFocus,
+    );
+    if (request.showCaret && request !== lastRequest.current) revealCaret();
+    lastRequest.current = request;
+  });
+
+  useLayoutEffect(() => {
+    if (!isAway) return restore(caretRequest);
+    ref.current?.blur();
+    tracking.current = { state: 'blurred' };
+  }, [isAway, caretRequest]);
+
+  return {
+    ref,
+    value: text,
+    autoFocus,
+    readOnly: status === 'submitting',
+    onChangeText: (typed) => {
+      const { draft } = useEditorStore.getState();
+      changeText(field, typed);
+      if (askField() || !draft) return;
+      if (isFocused()) tracking.current = { state: 'live' };
+      else {
+        // A correction that lands as the field lets go changed the word before the caret.
+        const grown = typed.length - draft[field].length;
+        const caret = caretAt(Math.max(0, draft.place[field].end + grown));
+        recordPlace({ [field]: caret });
+      }
+    },
+    onSelectionChange: ({ nativeEvent: { selection } }) => {
+      if (!isFocused() || askField() || isSettling()) return;
+      recordPlace({ [field]: { start: selection.start, end: selection.end } });
+    },
+    onScroll: ({ nativeEvent }) => {
+      if (field === 'body' && isFocused() && !askField())
+        recordPlace({ scroll: nativeEvent.contentOffset.y });
+    },
+    onPressIn: () => {
+      tracking.current = { state: 'live' };
+    },
+    onFocus: () => {
+      if (isCovered) return ref.current?.blur();
+      if (tracking.current.state !== 'live') startSettling();
+      recordFocus(field);
+    },
+    onBlur: () => {
+      // While a request waits, the field still shows the place that is being left.
+      if (caretRequest === lastRequest.current) askField();
+      tracking.current = { state: 'blurred' };
+      recordBlur(field);
+    },
+    onLayout: ({ nativeEvent: { layout } }) => {
+      const { width, height } = lastSize.current;
+      const hasRewrapped = width > 0 && layout.width !== width;
+      if (hasRewrapped || (isFocused() && layout.height < height))
+        revealCaret();
+      lastSize.current = layout;
+    },
+  };
+};

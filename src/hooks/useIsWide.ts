@@ -1,6 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-import { WIDE_FROM } from '@/theme/sizes';
-
-export const useIsWide = (): boolean =>
-  useWindowDimensions().width >= WIDE_FROM;

@@ -1,9 +1,0 @@
-import type * as native from './identity.service';
-
-export const hasBiometrics: typeof native.hasBiometrics = async () => false;
-
-export const passesBiometrics: typeof native.passesBiometrics = async () =>
-  false;
-
-export const passesPhoneUnlock: typeof native.passesPhoneUnlock = async () =>
-  true;

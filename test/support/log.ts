@@ -1,0 +1,2 @@
+/** What `logError` has sent to the console in this test. */
+export const log = [];
