@@ -48,3 +48,30 @@ export const ownWords = (body: string): string =>
       .filter((line) => !isQuoteLine(line))
       .join(' '),
   );
+
+/** A quoted line, and what the writer put under it. */
+export interface Question {
+  text: string;
+  /** The writer's own text up to the next quote. Empty while it is unanswered. */
+  answer: string;
+  /** Offsets in the body: the line's two ends, and where the next quote or the body's end is. */
+  start: number;
+  end: number;
+  next: number;
+}
+
+const QUOTE_LINE = new RegExp(`(^|[\\r\\n])(${MARK}[^\\r\\n]*)`, 'g');
+
+export const questionsIn = (body: string): Question[] => {
+  if (!body.includes(MARK)) return [];
+  const lines = Array.from(body.matchAll(QUOTE_LINE), (match) => ({
+    start: match.index + match[1].length,
+    line: match[2],
+  }));
+  return lines.map(({ start, line }, index) => {
+    const end = start + line.length;
+    const next = lines[index + 1]?.start ?? body.length;
+    const answer = body.slice(end, next).trim();
+    return { text: unquote(line).trim(), answer, start, end, next };
+  });
+};
