@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PanGesture } from 'react-native-gesture-handler';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -12,6 +12,8 @@ interface SheetHeaderProps {
   onClose: () => void;
   swipe: PanGesture;
   hasHandle: boolean;
+  /** Controls in place of a title. */
+  children?: ReactNode;
 }
 
 export const SheetHeader = ({
@@ -20,6 +22,7 @@ export const SheetHeader = ({
   onClose,
   swipe,
   hasHandle,
+  children,
 }: SheetHeaderProps): ReactElement => (
   <GestureDetector gesture={swipe}>
     <View collapsable={false}>
@@ -27,13 +30,15 @@ export const SheetHeader = ({
         <View className="absolute top-2 h-1 w-9 self-center rounded-full bg-handle" />
       )}
       <View
-        className={`flex-row items-center justify-end pl-4 pr-2 ${title ? 'pb-1 pt-3' : ''}`}
+        className={`flex-row items-center justify-end pl-4 pr-2 ${title || children ? 'pb-1 pt-3' : ''}`}
       >
         {title ? (
           <Heading variant="title" className="flex-1">
             {title}
           </Heading>
-        ) : null}
+        ) : (
+          children
+        )}
         <IconButton icon="close" label={closeLabel} onPress={onClose} />
       </View>
     </View>

@@ -15,6 +15,8 @@ export interface SheetProps {
   title: string;
   /** For content that starts with a heading of its own. */
   hideTitle?: boolean;
+  /** Controls beside Close, where the title is hidden. */
+  header?: ReactNode;
   closeLabel?: string;
   /** A fixed height, which a virtualised list needs. Otherwise the sheet fits its content. */
   tall?: boolean;
@@ -27,6 +29,7 @@ export interface SheetProps {
 export const SheetPanel = ({
   title,
   hideTitle,
+  header,
   closeLabel = 'Close',
   tall,
   onClose,
@@ -65,7 +68,9 @@ export const SheetPanel = ({
                 onClose={onClose}
                 swipe={swipe}
                 hasHandle={!isWide}
-              />
+              >
+                {header}
+              </SheetHeader>
               {children}
             </View>
           </Animated.View>
