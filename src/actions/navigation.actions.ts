@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { useReaderStore } from '@/stores/reader.store';
 import { useSubscriptionStore } from '@/stores/subscription.store';
 
 /** A route carries ids, never text. */
@@ -8,14 +9,19 @@ export type EditorRequest = {
   id?: string;
   /** A prompt, reflection or sky event to carry in. */
   carry?: string;
+  /** A past day to write for. */
+  day?: string;
 };
 
 /** The one way into the Editor. */
 export const openEditor = (params: EditorRequest = {}): void =>
   router.navigate({ pathname: '/editor', params });
 
-export const openEntry = (id: string): void =>
+/** Earlier and Later follow `ids`, which are newest first, or else the whole journal. */
+export const openEntry = (id: string, ids?: readonly string[]): void => {
+  useReaderStore.setState({ ids });
   router.navigate({ pathname: '/entry/[id]', params: { id } });
+};
 
 /** Home, or whatever stands before it. */
 export const firstRoute = (): '/' | '/paywall' =>

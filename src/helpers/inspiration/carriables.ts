@@ -39,6 +39,7 @@ export const fromNewMoonEntry = ({ entryAt, body }: Entry): Carriable => ({
 export const carriableById = (
   id: string,
   hour12: boolean,
+  _entries: readonly Entry[] = [],
 ): Carriable | null => {
   const prompt = [...PHASE_PROMPTS, ...REFLECTIONS, ...SIGN_PROMPTS].find(
     (each) => each.id === id,

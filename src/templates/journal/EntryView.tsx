@@ -23,6 +23,8 @@ interface EntryViewProps {
   entry: Entry;
   /** Beside a list, rather than in a sheet. */
   isPane?: boolean;
+  /** The list that it was opened from, newest first. Without one, the whole journal. */
+  ids?: readonly string[];
   onOpen: (id: string) => void;
 }
 
