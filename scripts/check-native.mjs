@@ -6,6 +6,7 @@ import { inspect, isDeepStrictEqual } from 'node:util';
 
 import { androidChecks } from './check-native/android.mjs';
 import { iosChecks } from './check-native/ios.mjs';
+import { patchChecks } from './check-native/patches.mjs';
 import { ROOT, runExpo } from './check-native/project.mjs';
 
 const NOT_COPIED = ['node_modules', '.git', '.expo', 'dist', 'android', 'ios'];
@@ -38,6 +39,7 @@ for (const signal of ['SIGINT', 'SIGTERM'])
   process.on(signal, () => process.exit(1));
 
 try {
+  patchChecks().forEach(report);
   generateIn(scratch);
   iosChecks(scratch).forEach(report);
   (await androidChecks(scratch)).forEach(report);

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import configPlugins from 'expo/config-plugins.js';
 
-import { readText, runExpo } from './project.mjs';
+import { askAutolinking, readText } from './project.mjs';
 
 export const android = (name) => `android.permission.${name}`;
 
@@ -50,10 +50,7 @@ export const readXml = (...path) =>
 
 /** The Android libraries that autolinking adds, as `{ name, sourceDir }`. */
 export const linkedLibraries = (project) => {
-  const ask = (command) =>
-    JSON.parse(
-      runExpo(project, 'autolinking', [command, '-p', 'android', '--json']),
-    );
+  const ask = (command) => askAutolinking(project, command, 'android');
   return [
     ...ask('resolve').modules.flatMap(({ packageName, projects }) =>
       projects.map(({ sourceDir }) => ({ name: packageName, sourceDir })),

@@ -32,3 +32,9 @@ export const runExpo = (project, command, args) =>
       },
     },
   );
+
+/** What autolinking tells CocoaPods (`apple`) or Gradle (`android`). */
+export const askAutolinking = (project, command, platform) =>
+  JSON.parse(
+    runExpo(project, 'autolinking', [command, '-p', platform, '--json']),
+  );
