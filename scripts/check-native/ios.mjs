@@ -1,6 +1,6 @@
 import plist from '@expo/plist';
 
-import { readText, WIDGETS } from './project.mjs';
+import { askAutolinking, readText, WIDGETS } from './project.mjs';
 
 const APP = 'Earthshine';
 const EXTENSION = 'ExpoWidgetsTarget';
@@ -18,6 +18,30 @@ const USAGE_TEXTS = {
 
 const captures = (text, pattern) =>
   [...text.matchAll(pattern)].map(([, capture]) => capture);
+
+/** Built with Xcode 27, an app without the scene life cycle dies at launch. */
+const sceneChecks = ({ UIApplicationSceneManifest: scenes }, appDelegate) => [
+  {
+    what: 'iOS: Expo’s scene delegate runs the app',
+    found:
+      scenes?.UISceneConfigurations.UIWindowSceneSessionRoleApplication.map(
+        (scene) => scene.UISceneDelegateClassName,
+      ),
+    expected: ['EXExpoAppSceneDelegate'],
+  },
+  {
+    what: 'iOS: there is one window, for the Lock to cover',
+    found: scenes?.UIApplicationSupportsMultipleScenes,
+    expected: false,
+  },
+  {
+    what: 'iOS: the app delegate leaves starting React Native to the scene',
+    found: appDelegate.match(
+      /ExpoReactNativeFactoryProvider|startReactNative/g,
+    ),
+    expected: ['ExpoReactNativeFactoryProvider'],
+  },
+];
 
 export const iosChecks = (project) => {
   const read = (...path) => readText(project, 'ios', ...path);
@@ -40,6 +64,13 @@ export const iosChecks = (project) => {
       what: 'iOS: the app and its widget extension',
       found: new Set(captures(xcode, /BUNDLE_IDENTIFIER = "?([\w.]+)/g)),
       expected: new Set([ID, `${ID}.widgets`]),
+    },
+    ...sceneChecks(info, read(APP, 'AppDelegate.swift')),
+    {
+      what: 'iOS: AsyncStorage is built from its patched source',
+      found: askAutolinking(project, 'resolve', 'apple').configuration
+        ?.buildFromSource,
+      expected: ['RNCAsyncStorage'],
     },
     {
       what: 'iOS: four widgets',
