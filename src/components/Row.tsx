@@ -1,10 +1,20 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Switch, View } from 'react-native';
+
+import { colors } from '@/theme/colors';
 
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { Icon } from './Icon';
 import { Touch } from './Touch';
+
+const SWITCH_COLORS = {
+  trackColor: { false: colors.handle, true: colors.action },
+  ios_backgroundColor: colors.handle,
+  thumbColor: colors.ink,
+  // react-native-web's name for the thumb of a switch that is on.
+  activeThumbColor: colors.ink,
+};
 
 interface RowProps {
   label: string;
@@ -44,10 +54,15 @@ export const Row = ({
     {isOn === undefined ? (
       <Icon name="chevron-right" />
     ) : (
-      <View
-        className={`w-12 rounded-full p-1 ${isOn ? 'items-end bg-action' : 'items-start bg-handle'}`}
-      >
-        <View className="h-5 w-5 rounded-full bg-ink" />
+      // The whole row is the one control that screen readers and the keyboard meet.
+      <View aria-hidden {...{ inert: true }}>
+        <Switch
+          {...SWITCH_COLORS}
+          focusable={false}
+          value={isOn}
+          disabled={disabled}
+          onValueChange={() => onPress()}
+        />
       </View>
     )}
   </Touch>

@@ -38,7 +38,15 @@ export const AppTabs = (): ReactElement => {
           tabs={TABS}
           activeRoute={state.routes[state.index].name}
           isRail={isWide}
-          onChoose={(route) => navigation.navigate(route)}
+          onChoose={(route) => {
+            // `useScrollToTop` listens for this.
+            navigation.emit({
+              type: 'tabPress',
+              target: state.routes.find(({ name }) => name === route)?.key,
+              canPreventDefault: true,
+            });
+            navigation.navigate(route);
+          }}
         />
       )}
     />
