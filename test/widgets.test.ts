@@ -24,6 +24,7 @@ import {
   wordsOn,
 } from './support/widgets';
 import { renderInExtension } from './support/widgetsExtension';
+import { zoneSetting } from './support/zone';
 
 const KEY = 'earthshine:snapshot';
 const SYDNEY = { ...LISBON, name: 'Sydney', lat: -33.87, lon: 151.21 };
@@ -169,6 +170,15 @@ describe('the snapshot', () => {
     await returnAt('2027-01-07T09:00Z');
 
     expect(wordsOn('MoonToday')).toContain('New Moon');
+  });
+
+  test('follows a flight', async () => {
+    await launchAt(TONIGHT);
+    zoneSetting.name = 'Asia/Tokyo';
+    await returnAt('2027-01-18T21:15Z');
+
+    expect(firstStoredDay()).toBe('2027-01-19');
+    expect(wordsOn('NextFullMoon')).toContain('Fri 22 Jan, 21:18');
   });
 
   test('follows a change to the 12-hour clock', async () => {

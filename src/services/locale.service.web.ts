@@ -6,6 +6,9 @@ const { hour12 } = new Intl.DateTimeFormat(navigator.language, {
   hour: 'numeric',
 }).resolvedOptions();
 
+export const phoneZone: typeof native.phoneZone = () =>
+  new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 export const usesHour12: typeof native.usesHour12 = () => hour12 === true;
 
 // A browser counts from Monday as 1, where a phone counts from Sunday.

@@ -1,3 +1,5 @@
+import { zoneSetting as mockZoneSetting } from '../support/zone';
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -6,9 +8,11 @@ jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Icon');
 
 jest.mock('expo-localization', () => ({
   getCalendars: () => [
-    { uses24hourClock: true, firstWeekday: 2, timeZone: process.env.TZ },
+    { uses24hourClock: true, firstWeekday: 2, timeZone: mockZoneSetting.name },
   ],
 }));
+
+afterEach(mockZoneSetting.reset);
 
 // Jest lays nothing out, so a list is told the size of its window and of its rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -3,43 +3,57 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
 import { EventGlyph } from '@/components/sky/EventGlyph';
 import { Touch } from '@/components/Touch';
 import { addMonths, eventsDated } from '@/helpers/sky/calendar';
 import { eventTime } from '@/helpers/sky/eventText';
 import { MONTH_NAMES } from '@/helpers/time/format';
+import { monthOf, phoneDay } from '@/helpers/time/wallTime';
 import { useHour12 } from '@/hooks/usePreferences';
 
 interface YearListProps {
   year: string;
-  onOpen: (month: string) => void;
+  selectedDay: string | null;
+  onOpenMonth: (month: string) => void;
+  onOpenDay: (day: string) => void;
 }
 
 /** A year's full and new moons, by month. */
 export const YearList = memo(function YearList({
   year,
-  onOpen,
+  selectedDay,
+  onOpenMonth,
+  onOpenDay,
 }: YearListProps): ReactElement {
   const hour12 = useHour12();
   const moons = eventsDated(`${year}-01-01`, `${year}-12-31`, [
     'new_moon',
     'full_moon',
-  ]);
+  ]).map((event) => ({ event, day: phoneDay(event.peak) }));
+  const months = MONTH_NAMES.map((name, index) => ({
+    name,
+    month: addMonths(`${year}-01`, index),
+  }));
   return (
     <View className="gap-2 px-2.5">
-      {MONTH_NAMES.map((name, index) => (
-        <Touch
-          key={name}
-          onPress={() => onOpen(addMonths(`${year}-01`, index))}
-          className="gap-1.5 rounded-lg bg-panel px-3.5 py-2.5"
-        >
-          <AppText variant="label">{name}</AppText>
+      {months.map(({ name, month }) => (
+        <View key={name} className="rounded-lg bg-panel">
+          <Touch
+            onPress={() => onOpenMonth(month)}
+            className="flex-row items-center justify-between pl-3.5 pr-2"
+          >
+            <AppText variant="label">{name}</AppText>
+            <Icon name="chevron-right" />
+          </Touch>
           {moons
-            .filter(({ peak }) => new Date(peak).getMonth() === index)
-            .map((event, place) => (
-              <View
+            .filter(({ day }) => monthOf(day) === month)
+            .map(({ event, day }, place) => (
+              <Touch
                 key={place}
-                className="flex-row flex-wrap items-center gap-x-2"
+                aria-label={`${event.name}, ${eventTime(event, hour12, 'dddd D MMMM')}`}
+                onPress={() => onOpenDay(day)}
+                className={`flex-row flex-wrap content-center items-center gap-x-2 rounded-lg border px-3.5 ${day === selectedDay ? 'border-link' : 'border-transparent'}`}
               >
                 <EventGlyph event={event} size={16} />
                 <AppText variant="small" tone="soft" className="grow">
@@ -48,9 +62,9 @@ export const YearList = memo(function YearList({
                 <AppText variant="small" tone="muted">
                   {eventTime(event, hour12, 'ddd D')}
                 </AppText>
-              </View>
+              </Touch>
             ))}
-        </Touch>
+        </View>
       ))}
     </View>
   );

@@ -47,16 +47,37 @@ export const wallTimeAt = (instant: number, minutesEast: number): string => {
   );
 };
 
+/** Minutes east of UTC at an instant. */
+export type OffsetAt = (instant: number) => number;
+
+export const engineOffset: OffsetAt = (instant) =>
+  -new Date(instant).getTimezoneOffset();
+
+let phoneOffset = engineOffset;
+
+/** For a platform whose `Date` does not follow the phone's zone. */
+export const setPhoneOffset = (offsetAt: OffsetAt): void => {
+  phoneOffset = offsetAt;
+};
+
 export const phoneTime = (instant: number): string =>
-  wallTimeAt(instant, -new Date(instant).getTimezoneOffset());
+  wallTimeAt(instant, phoneOffset(instant));
 
 export const phoneDay = (instant: number): string => dayOf(phoneTime(instant));
 
-/** The instant at which the phone's clock shows this day and `HH:mm`. */
+/**
+ * The instant at which the phone's clock shows this day and `HH:mm`. A time
+ * that a clock change skips or repeats takes the offset from before the change.
+ */
 export const phoneInstant = (day: string, clock = '00:00'): number => {
-  const [year, month, date] = day.split('-').map(Number);
-  const [hours, minutes] = clock.split(':').map(Number);
-  return new Date(year, month - 1, date, hours, minutes).getTime();
+  const reading = Date.parse(`${day}T${clock}Z`);
+  const withOffsetOf = (instant: number): number =>
+    reading - Math.round(phoneOffset(instant)) * MINUTE;
+  const candidates = [reading - DAY, reading + DAY].map(withOffsetOf);
+  return (
+    candidates.find((instant) => withOffsetOf(instant) === instant) ??
+    candidates[0]
+  );
 };
 
 /** The instant at which a day ends on the phone's clock. */

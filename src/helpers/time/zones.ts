@@ -1,5 +1,7 @@
 import type Moment from 'moment-timezone';
 
+import { memoize } from '@/helpers/memoize';
+
 import { MINUTE, wallTimeAt } from './wallTime';
 
 /** Nearly a megabyte of zone data, so it loads at first use and not at launch. */
@@ -7,8 +9,9 @@ const database = (): typeof Moment.tz =>
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   (require('moment-timezone') as typeof Moment).tz;
 
-export const isKnownZone = (name: string): boolean =>
-  database().names().includes(name);
+export const isKnownZone = memoize((name: string) =>
+  database().names().includes(name),
+);
 
 /** A zone's offsets are in minutes west of UTC. */
 const zoneNamed = (name: string): Moment.MomentZone => {
@@ -17,9 +20,13 @@ const zoneNamed = (name: string): Moment.MomentZone => {
   return zone;
 };
 
+/** Minutes east of UTC. */
+export const zoneOffset = (instant: number, name: string): number =>
+  -zoneNamed(name).utcOffset(instant);
+
 /** An instant as the zone's clocks show it. */
 export const zoneTime = (instant: number, name: string): string =>
-  wallTimeAt(instant, -zoneNamed(name).utcOffset(instant));
+  wallTimeAt(instant, zoneOffset(instant, name));
 
 /** The first instant of a day in a zone, also where a clock change skips or repeats midnight. */
 export const zoneDayStart = (day: string, name: string): number => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -13,6 +13,7 @@ import { formatDay } from '@/helpers/time/format';
 import { monthOf, phoneDay } from '@/helpers/time/wallTime';
 import { useIsWide } from '@/hooks/useLayout';
 import { useNow } from '@/hooks/useNow';
+import { usePhoneZone } from '@/hooks/usePhoneZone';
 
 import { DayView } from './DayView';
 import { MonthGrid } from './MonthGrid';
@@ -22,6 +23,8 @@ const UNITS = ['Month', 'Year'] as const;
 export const Calendar = (): ReactElement => {
   const isWide = useIsWide();
   const today = phoneDay(useNow());
+  const zone = usePhoneZone();
+  const yearOffsetRef = useRef(0);
   const [unit, setUnit] = useState<(typeof UNITS)[number]>('Month');
   // Null follows today.
   const [chosenMonth, setMonth] = useState<string | null>(null);
@@ -36,6 +39,13 @@ export const Calendar = (): ReactElement => {
     },
     [setMonth, setUnit],
   );
+  const openDay = useCallback(
+    (next: string): void => {
+      setMonth(monthOf(next));
+      setDay(next);
+    },
+    [setMonth, setDay],
+  );
   const goToToday = (): void => {
     openMonth(null);
     setDay(null);
@@ -48,7 +58,7 @@ export const Calendar = (): ReactElement => {
           ? {
               title: formatDay(day, 'dddd D MMMM YYYY'),
               onClose: () => setDay(null),
-              children: <DayView day={day} />,
+              children: <DayView day={day} today={today} />,
             }
           : null
       }
@@ -65,16 +75,27 @@ export const Calendar = (): ReactElement => {
         <Segments names={UNITS} chosen={unit} onChoose={setUnit} />
       </View>
       <Stepper unit={unit} month={month} onChange={setMonth} />
-      <Column key={unit} className="px-1.5 pb-6">
+      <Column
+        key={unit}
+        offsetRef={unit === 'Year' ? yearOffsetRef : undefined}
+        className="px-1.5 pb-6"
+      >
         {unit === 'Month' ? (
           <MonthGrid
+            key={zone}
             month={month}
             today={today}
             selectedDay={day}
             onOpen={setDay}
           />
         ) : (
-          <YearList year={month.slice(0, 4)} onOpen={openMonth} />
+          <YearList
+            key={zone}
+            year={month.slice(0, 4)}
+            selectedDay={day}
+            onOpenMonth={openMonth}
+            onOpenDay={openDay}
+          />
         )}
       </Column>
     </Panes>

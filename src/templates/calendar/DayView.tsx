@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
-import { openEntry } from '@/actions/navigation.actions';
+import { openEditor } from '@/actions/navigation.actions';
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { Heading } from '@/components/Heading';
 import { EntryList } from '@/components/journal/EntryList';
 import { Moon } from '@/components/moon/Moon';
@@ -13,6 +14,7 @@ import { lunarDetailsAt } from '@/helpers/sky/moon';
 import { moonSummary } from '@/helpers/sky/moonText';
 import { countEntries } from '@/helpers/text/words';
 import { phoneInstant } from '@/helpers/time/wallTime';
+import { useOpenEntry } from '@/hooks/useOpenEntry';
 import { useJournalStore } from '@/stores/journal.store';
 import { JournalNotice } from '@/templates/journal/JournalNotice';
 import { EventRow } from '@/templates/sky/EventRow';
@@ -20,12 +22,14 @@ import { RiseAndSet } from '@/templates/sky/RiseAndSet';
 
 interface DayViewProps {
   day: string;
+  today: string;
 }
 
-export const DayView = ({ day }: DayViewProps): ReactElement => {
+export const DayView = ({ day, today }: DayViewProps): ReactElement => {
   const all = useJournalStore((state) => state.entries);
   const isLoading = useJournalStore(({ status }) => status === 'loading');
   const entries = useMemo(() => entriesDated(all, day, day), [all, day]);
+  const open = useOpenEntry(entries);
   const moon = lunarDetailsAt(phoneInstant(day, '12:00'));
   const count = entries.length
     ? countEntries(entries.length)
@@ -34,7 +38,7 @@ export const DayView = ({ day }: DayViewProps): ReactElement => {
     <EntryList
       entries={entries}
       subject={day}
-      onOpen={openEntry}
+      onOpen={open}
       header={
         <View className="gap-3 pb-2.5 pt-1">
           <View className="flex-row items-center gap-4">
@@ -51,9 +55,19 @@ export const DayView = ({ day }: DayViewProps): ReactElement => {
             <EventRow key={event.id} event={event} />
           ))}
           <JournalNotice />
-          <Heading variant="small" tone="muted">
-            {isLoading ? 'Reading your journal' : count}
-          </Heading>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Heading variant="small" tone="muted">
+              {isLoading ? 'Reading your journal' : count}
+            </Heading>
+            {day <= today && (
+              <Button
+                kind="link"
+                icon="pencil"
+                label="Write for this day"
+                onPress={() => openEditor({ day })}
+              />
+            )}
+          </View>
         </View>
       }
     />
