@@ -30,12 +30,44 @@ test('an entry reads as its date, Moon, emotions and text, with quotes as quotes
   );
 });
 
+const bodyOf = (body) => exported({ body }).split('Gemini*\n\n')[1].trimEnd();
+
+test.each([
+  'Coffee was $5, lunch $12, and the rest $5-$10.',
+  'See https://example.com/~a/b_c_d?e=1&f=2#g, www.example.com or me@example.com',
+  '2 * 3 * 4, f*** it, a footnote* and snake_case_name',
+  'Ran ~5 km in ~30 min [I think] <3 :-) ^_^',
+  '#grateful, A|B, 3 > 2 < 4, R&D, C:\\Users',
+  '-5 degrees',
+  '3.5 hours',
+  '*one paragraph\n\nand another*',
+])('%j is written as it was typed', (body) => {
+  expect(bodyOf(body)).toBe(body);
+});
+
+test.each([
+  ['*really*', '\\*really\\*'],
+  ['_a_ b_c', '\\_a\\_ b_c'],
+  ['$x$', '\\$x\\$'],
+  ['~a~', '\\~a\\~'],
+  ['1984. A year', '1984\\. A year'],
+  ['# Not a heading', '\\# Not a heading'],
+  ['\t\u3000満月', `${'\u00a0'.repeat(4)}\u3000満月`],
+])('%j would be markup, and is written as %j', (body, written) => {
+  expect(bodyOf(body)).toBe(written);
+});
+
 test('nothing that a person typed becomes markup', () => {
   const reader = new MarkdownIt({ html: true });
   const typed = fc
     .array(
       fc.constantFrom(
-        ...'\n\n\r \t*_`#-+=|\\~!a',
+        ...'\n\n\r \t*_`#-+=|\\~!a\u3000\u00a0[]()<>:$é',
+        '**',
+        '__',
+        '~~',
+        '---',
+        '<1@a.b>',
         '    ',
         '1. ',
         '2)',
@@ -64,6 +96,6 @@ test('nothing that a person typed becomes markup', () => {
         bare(reader.utils.escapeHtml(body)),
       );
     }),
-    { ...SEEDED, numRuns: 500 },
+    { ...SEEDED, numRuns: 2000 },
   );
 });

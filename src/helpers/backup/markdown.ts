@@ -4,33 +4,21 @@ import { onOneLine, passagesOf } from '@/helpers/text/quotes';
 import { formatMoment } from '@/helpers/time/format';
 
 import type { Format } from './format';
+import { escapeHeading, escapeText } from './markdownEscape';
 import type { BackupRow } from './read';
-
-/** One line of a person's text, such that Markdown shows it as typed. */
-const asText = (line: string): string =>
-  line
-    .replace(/[\\`*_[\]<>~|#$@]|&(?=#?\w+;)|:(?=\/\/)/g, '\\$&')
-    .replace(/\b(www)\./gi, '$1\\.')
-    .replace(/^[-+=]/, '\\$&')
-    .replace(/^(\d+)([.)])/, '$1\\$2')
-    // An indent would make a code block.
-    .replace(/^[ \t]+(?=\S)/, (indent) =>
-      indent.replace(/\t/g, '    ').replace(/ /g, '\u00a0'),
-    )
-    .trimEnd();
 
 const bodyBlocks = (body: string): string[] =>
   passagesOf(body).map(({ isQuote, text }) =>
-    text
+    escapeText(text)
       .split('\n')
-      .map((line) => (isQuote ? '> ' : '') + asText(line))
+      .map((line) => (isQuote ? '> ' : '') + line)
       .join('\n')
       // Two spaces keep a single line break.
       .replace(/([^\n])\n(?=[^\n])/g, '$1  \n'),
   );
 
 const sectionOf = ({ entry, isDraft }: BackupRow, hour12: boolean): string => {
-  const title = asText(onOneLine(entry.title));
+  const title = escapeHeading(onOneLine(entry.title));
   const emotions = entry.emotions.map(
     (each) =>
       `${emotionLabel(each)}/5${each.primary && entry.emotions.length > 1 ? ' (primary)' : ''}`,
