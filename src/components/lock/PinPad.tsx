@@ -10,6 +10,10 @@ import { PIN_DIGITS } from '@/helpers/lock/rules';
 import { countOf } from '@/helpers/text/words';
 import { useIsShort } from '@/hooks/useLayout';
 
+import { PadMessage } from './PadMessage';
+
+const TOO_LONG = `A PIN has at most ${PIN_DIGITS.most} digits, so only the first ${PIN_DIGITS.most} count.`;
+
 interface KeyProps {
   label: string;
   surface?: string;
@@ -52,14 +56,15 @@ export const PinPad = ({
   children,
 }: PinPadProps): ReactElement => {
   const isShort = useIsShort();
-  const [pin, setPin] = useState('');
+  const [typed, setTyped] = useState('');
   const [isBusy, setBusy] = useState(false);
+  const pin = typed.slice(0, PIN_DIGITS.most);
   const isOff = Boolean(disabled) || isBusy;
 
   const enter = async (): Promise<void> => {
     setBusy(true);
     await onEnter(pin);
-    setPin('');
+    setTyped('');
     setBusy(false);
   };
   const digitKey = (digit: string): ReactElement => (
@@ -67,9 +72,7 @@ export const PinPad = ({
       key={digit}
       label={digit}
       disabled={isOff}
-      onPress={() =>
-        setPin((typed) => (typed + digit).slice(0, PIN_DIGITS.most))
-      }
+      onPress={() => setTyped((before) => before + digit)}
     />
   );
 
@@ -79,7 +82,7 @@ export const PinPad = ({
         {title}
       </Heading>
       <View className="min-h-10 w-full max-w-dialog justify-center">
-        {children}
+        {typed === pin ? children : <PadMessage isProblem text={TOO_LONG} />}
       </View>
       <View
         accessible
@@ -105,7 +108,7 @@ export const PinPad = ({
           label="Delete digit"
           surface=""
           disabled={isOff || !pin}
-          onPress={() => setPin(pin.slice(0, -1))}
+          onPress={() => setTyped(pin.slice(0, -1))}
         >
           <Icon name="backspace-outline" tone="soft" />
         </Key>

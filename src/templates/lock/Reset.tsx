@@ -10,6 +10,7 @@ import { Notice } from '@/components/Notice';
 import { TextField } from '@/components/TextField';
 
 const WORD = 'ERASE';
+const INSTRUCTION = `Type ${WORD} to confirm`;
 
 interface ResetProps {
   onCancel: () => void;
@@ -32,8 +33,10 @@ export const Reset = ({ onCancel }: ResetProps): ReactElement => {
         entry, draft and setting on this device. You can restore a backup
         afterwards.
       </AppText>
+      <AppText variant="label">{INSTRUCTION}</AppText>
       <TextField
-        label={`Type ${WORD} to confirm`}
+        label={INSTRUCTION}
+        placeholder=""
         autoCapitalize="characters"
         onChangeText={setTyped}
       />
@@ -43,7 +46,7 @@ export const Reset = ({ onCancel }: ResetProps): ReactElement => {
       <Button
         kind="danger"
         label="Erase everything"
-        disabled={typed.trim() !== WORD || status === 'erasing'}
+        disabled={typed.trim().toUpperCase() !== WORD || status === 'erasing'}
         onPress={erase}
       />
       <Button
