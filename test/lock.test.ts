@@ -210,6 +210,32 @@ test('changing or removing the PIN asks for it, and a new one must match', async
   expect(device.keychain.size).toBe(0);
 });
 
+test('a seventh digit is refused in words, until a digit is deleted', async () => {
+  await press('Settings');
+  await press('Change PIN');
+  await enterPin(PIN);
+  for (const digit of '123456') await press(digit);
+  expect(sees(/at most 6 digits/)).toBe(false);
+  await press('7');
+  expect(sees(/at most 6 digits/)).toBe(true);
+
+  await press('Delete digit');
+  expect(sees(/at most 6 digits/)).toBe(false);
+  expect(screen.getByLabelText('5 digits entered')).toBeOnTheScreen();
+});
+
+test('a lapsed subscriber can change the PIN', async () => {
+  disk.values.delete('earthshine:entitlement');
+  await restartApp({ url: '/settings' });
+  await enterPin(PIN);
+  await press('Change PIN');
+  for (const pin of [PIN, '1357', '1357']) await enterPin(pin);
+
+  await restartApp();
+  await enterPin('1357');
+  expect(screen).toHavePathname('/paywall');
+});
+
 test('a secure store that cannot be read keeps the app locked until a retry works', async () => {
   failKeychain('read');
   await restartApp();
@@ -274,10 +300,11 @@ describe('Forgot PIN', () => {
     await press('Forgot PIN');
   });
 
-  test('erases everything once the word is typed', async () => {
+  test('erases everything once the word is typed, in either case', async () => {
     await type('Type ERASE to confirm', 'ERAS');
     expect(button('Erase everything')).toBeDisabled();
-    await type('Type ERASE to confirm', 'ERASE');
+    expect(sees('Type ERASE to confirm')).toBe(true);
+    await type('Type ERASE to confirm', 'erase');
     await press('Erase everything');
     await goAwayFor(10_000);
 

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Linking, Platform } from 'react-native';
 
 import { DAY, MINUTE } from '@/helpers/time/wallTime';
 import { unreachableStore } from '@/services/billing.service';
@@ -48,7 +48,10 @@ test('a newcomer goes through the guide, skips the rest, starts a trial and stay
   }
   await press('Skip');
   await press('Skip');
-  await press('7 days free, then £2.99 a month', 'radio');
+  await press('£2.99 a month', 'radio');
+  expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(
+    /^£2.99 a month.*after 7 days free$/,
+  );
   expect(sees(/charged £2.99 when the trial ends/)).toBe(true);
   await press('Start free trial');
   expect(screen).toHavePathname('/');
@@ -95,7 +98,13 @@ test.each([
     useStandInStore.setState({ behaviour: 'Delay', delay });
     await openApp({ entitlement: null });
     await wait(9000);
-    expect(buttons()).toEqual(['', label, 'Restore purchases']);
+    expect(buttons()).toEqual([
+      '',
+      label,
+      'Restore purchases',
+      'Privacy',
+      'Terms',
+    ]);
   },
 );
 
@@ -163,16 +172,19 @@ test.each([
   expect(screen).toHavePathname('/paywall');
 });
 
-test('without an entitlement Settings has only restore and export, and leads back to the Paywall', async () => {
+test('without an entitlement Settings has only the PIN, restore, export and the legal texts, and leads back to the Paywall', async () => {
   jest.spyOn(edition, 'ExtraSettings').mockReturnValue(null);
   await openApp({ url: '/settings', entitlement: null });
   expect(buttons()).toEqual([
     '',
+    'Set PIN',
     'Back up journal No backup yet',
     'Restore from backup',
     'Export as Markdown',
     'Export as JSON',
     'Restore purchases',
+    'Privacy',
+    'Terms',
   ]);
   await press('Back');
   expect(screen).toHavePathname('/paywall');
@@ -204,4 +216,96 @@ test('a slow answer from before a purchase does not take the purchase away', asy
   await wait(6000);
 
   expect(button('Write')).toBeOnTheScreen();
+});
+
+describe('a purchase that the store does not answer', () => {
+  let answer;
+
+  beforeEach(async () => {
+    jest.spyOn(edition.billing, 'purchase').mockImplementationOnce(
+      () =>
+        new Promise((resolve) => {
+          answer = (bought) => act(async () => resolve(bought));
+        }),
+    );
+    await openPaywall('Succeed');
+    await press('Start free trial');
+  });
+
+  test('says so after 30 s, and can be tried again', async () => {
+    await wait(29_000);
+    expect(sees('Waiting for the store…')).toBe(true);
+    await wait(1000);
+    expect(sees(/has not answered yet/)).toBe(true);
+
+    await press('Start free trial');
+    expect(button('Write')).toBeOnTheScreen();
+  });
+
+  test('still counts when it goes through much later', async () => {
+    await wait(5 * MINUTE);
+    await answer(endingAt(NOW + DAY));
+    await wait();
+    expect(button('Write')).toBeOnTheScreen();
+  });
+
+  test('neither holds up Restore purchases nor undoes it', async () => {
+    useStandInStore.setState({ held: endingAt(NOW + DAY) });
+    await press('Restore purchases');
+    expect(button('Write')).toBeOnTheScreen();
+
+    await answer({ ...endingAt(NOW), active: false });
+    await wait();
+    expect(button('Write')).toBeOnTheScreen();
+  });
+});
+
+test.each(['/paywall', '/settings'])(
+  'at %s Restore purchases shows that it is working, until it gives up',
+  async (url) => {
+    await openApp({ url, entitlement: null });
+    act(() => useStandInStore.setState({ behaviour: 'Delay' }));
+    await press('Restore purchases');
+    expect(sees('Looking for your subscription…')).toBe(true);
+    expect(button('Restore purchases')).toBeDisabled();
+
+    await wait(8000);
+    expect(sees('Looking for your subscription…')).toBe(false);
+    expect(sees(/store could not be reached/)).toBe(true);
+    expect(button('Restore purchases')).toBeEnabled();
+  },
+);
+
+test('a declined payment is spoken each time, and stays on the Paywall', async () => {
+  await openPaywall('Fail');
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  announce.mockClear();
+  await press('Start free trial');
+  await press('Start free trial');
+  const spoken = ['Waiting for the store…', 'The payment was declined.'];
+  expect(announce.mock.calls.flat()).toEqual([...spoken, ...spoken]);
+
+  await press('Settings');
+  expect(sees('The payment was declined.')).toBe(false);
+});
+
+test.each([
+  ['/paywall', { entitlement: null }],
+  ['/settings', { entitlement: null }],
+  ['/settings', {}],
+])('Privacy and Terms open from %s with %j', async (url, stored) => {
+  await openApp({ url, ...stored });
+  await press('Privacy');
+  expect(sees(/A draft keeps its undo history/)).toBe(true);
+  expect(sees(/Recently deleted for 30 days/)).toBe(true);
+  await press('Back');
+  await press('Terms');
+  expect(sees(/renews each month or year/)).toBe(true);
+  await press('Back');
+  expect(screen).toHavePathname(url);
+});
+
+test('a link to Privacy on a first launch leads to onboarding', async () => {
+  await launchApp({ url: '/privacy', now: TONIGHT });
+  expect(screen).toHavePathname('/onboarding');
 });

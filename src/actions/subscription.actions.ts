@@ -56,7 +56,7 @@ export const checkExpiry = async (): Promise<void> => {
 };
 
 export const loadOfferings = async (): Promise<void> => {
-  setState({ status: 'loading', problem: null });
+  setState({ status: 'loading' });
   const offerings = await withTimeout(
     STORE_TIMEOUT,
     edition.billing.getOfferings(),
@@ -64,43 +64,35 @@ export const loadOfferings = async (): Promise<void> => {
   setState({ offerings, status: offerings.length ? 'ready' : 'failed' });
 };
 
-/** Runs one request of the person's at a time. It gives what went wrong, if anything. */
-const request = async (task: () => Promise<string | null>): Promise<void> => {
-  if (getState().isBusy) return;
-  setState({ isBusy: true, problem: null });
-  setState({ problem: await task(), isBusy: false });
+/** Gives what went wrong, if anything. It has no time limit, since the person is in the store's own dialog. */
+export const purchase = async (plan: Plan): Promise<string | null> => {
+  try {
+    const bought = await edition.billing.purchase(plan);
+    if (!bought) return null;
+    // It may come long after a restore or another purchase, which it must not undo.
+    if (!bought.active) return 'The store has not confirmed the purchase yet.';
+    await accept(bought);
+    return null;
+  } catch (error) {
+    logError('subscription.purchase', error);
+    return (error instanceof Error && error.message) || UNREACHABLE;
+  }
 };
 
-// No time limit, since the person is in the store's own dialog.
-export const purchase = (plan: Plan): Promise<void> =>
-  request(async () => {
-    try {
-      const bought = await edition.billing.purchase(plan);
-      if (!bought) return null;
-      await accept(bought);
-      return bought.active
-        ? null
-        : 'The store has not confirmed the purchase yet.';
-    } catch (error) {
-      logError('subscription.purchase', error);
-      return (error instanceof Error && error.message) || UNREACHABLE;
-    }
-  });
-
-export const restorePurchases = (): Promise<void> =>
-  request(async () => {
-    try {
-      const found = await withTimeout(STORE_TIMEOUT, edition.billing.restore());
-      if (!isHonoured(found, Date.now()))
-        return 'No active subscription was found for this store account.';
-      await accept(found);
-      showToast('Subscription restored');
-      return null;
-    } catch (error) {
-      logError('subscription.restorePurchases', error);
-      return UNREACHABLE;
-    }
-  });
+/** Gives what went wrong, if anything. */
+export const restorePurchases = async (): Promise<string | null> => {
+  try {
+    const found = await withTimeout(STORE_TIMEOUT, edition.billing.restore());
+    if (!isHonoured(found, Date.now()))
+      return 'No active subscription was found for this store account.';
+    await accept(found);
+    showToast('Subscription restored');
+    return null;
+  } catch (error) {
+    logError('subscription.restorePurchases', error);
+    return UNREACHABLE;
+  }
+};
 
 export const manageSubscription = (): Promise<void> =>
   openStoreSubscriptions().catch((error) => {

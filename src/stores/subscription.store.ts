@@ -10,9 +10,6 @@ interface SubscriptionStore {
   /** Of the offerings. */
   status: LoadStatus;
   offerings: Offering[];
-  /** A purchase or a restore is with the store. */
-  isBusy: boolean;
-  problem: string | null;
 }
 
 export const useSubscriptionStore = create<SubscriptionStore>(() => ({
@@ -20,6 +17,4 @@ export const useSubscriptionStore = create<SubscriptionStore>(() => ({
   hasAccess: false,
   status: 'loading',
   offerings: [],
-  isBusy: false,
-  problem: null,
 }));

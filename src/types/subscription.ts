@@ -23,3 +23,9 @@ export interface Offering {
   /** The free trial's length, such as `7 days`. Null when this person is not eligible. */
   trial: string | null;
 }
+
+export interface BillingProgress {
+  /** The request that is with the store. */
+  pending?: 'purchase' | 'restore';
+  problem?: string | null;
+}

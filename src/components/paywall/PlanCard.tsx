@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touch } from '@/components/Touch';
-import { priceText } from '@/helpers/subscription/terms';
-import { capitalise } from '@/helpers/text/words';
+import { planText, priceText } from '@/helpers/subscription/terms';
 import type { Offering } from '@/types/subscription';
 
 interface PlanCardProps {
@@ -30,9 +29,10 @@ export const PlanCard = ({
       tone={isChosen ? 'link' : 'muted'}
     />
     <View className="flex-1">
-      <AppText variant="label">{capitalise(offering.plan)}</AppText>
+      {/* App Review wants the price to stand out more than a trial. */}
+      <AppText variant="title">{priceText(offering)}</AppText>
       <AppText variant="small" tone="soft">
-        {priceText(offering)}
+        {planText(offering)}
       </AppText>
     </View>
   </Touch>

@@ -2,20 +2,22 @@ import type { ReactElement } from 'react';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
-import {
-  loadOfferings,
-  restorePurchases,
-} from '@/actions/subscription.actions';
+import { loadOfferings } from '@/actions/subscription.actions';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Heading } from '@/components/Heading';
 import { Moon } from '@/components/moon/Moon';
+import { BillingStatus } from '@/components/paywall/BillingStatus';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { useBilling } from '@/hooks/useBilling';
+import { openPrivacy, openTerms } from '@/templates/legal/links';
 import { SettingsButton } from '@/templates/settings/SettingsButton';
 
 import { Plans } from './Plans';
 
 export const Paywall = (): ReactElement => {
+  const { progress, buy, restore } = useBilling();
+
   useEffect(() => {
     void loadOfferings();
   }, []);
@@ -34,17 +36,23 @@ export const Paywall = (): ReactElement => {
           </AppText>
         </View>
         <View className="gap-3">
-          <Plans />
+          <Plans progress={progress} onBuy={buy} />
         </View>
+        <BillingStatus {...progress} />
         <Button
           kind="link"
           label="Restore purchases"
-          onPress={restorePurchases}
+          disabled={progress.pending === 'restore'}
+          onPress={restore}
         />
         <AppText variant="caption" tone="muted" className="text-center">
           Your journal stays on this device. There is no account, nothing is
           uploaded, and you can always export it from Settings.
         </AppText>
+        <View className="flex-row flex-wrap justify-center gap-x-8">
+          <Button kind="link" label="Privacy" onPress={openPrivacy} />
+          <Button kind="link" label="Terms" onPress={openTerms} />
+        </View>
       </View>
     </ScrollScreen>
   );

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import {
   loadOfferings,
-  purchase,
   refreshEntitlement,
 } from '@/actions/subscription.actions';
 import { AppText } from '@/components/AppText';
@@ -14,27 +13,29 @@ import { Notice } from '@/components/Notice';
 import { PlanCard } from '@/components/paywall/PlanCard';
 import { renewalTerms } from '@/helpers/subscription/terms';
 import { useSubscriptionStore } from '@/stores/subscription.store';
-import type { Plan } from '@/types/subscription';
+import type { BillingProgress, Plan } from '@/types/subscription';
 
 const tryAgain = (): void => {
   void refreshEntitlement();
   void loadOfferings();
 };
 
-export const Plans = (): ReactElement => {
-  const { status, offerings, isBusy, problem } = useSubscriptionStore();
+interface PlansProps {
+  progress: BillingProgress;
+  onBuy: (plan: Plan) => void;
+}
+
+export const Plans = ({ progress, onBuy }: PlansProps): ReactElement => {
+  const { status, offerings } = useSubscriptionStore();
   const [plan, setPlan] = useState<Plan | null>(null);
 
   if (status === 'loading') return <Loading label="Asking the store" />;
   if (status === 'failed') {
     return (
       <>
-        <Notice
-          message={
-            problem ??
-            'The store could not be reached. You can still export or restore your journal in Settings.'
-          }
-        />
+        {!progress.problem && (
+          <Notice message="The store could not be reached. You can still export or restore your journal in Settings." />
+        )}
         <Button label="Try again" onPress={tryAgain} />
       </>
     );
@@ -53,19 +54,13 @@ export const Plans = (): ReactElement => {
           />
         ))}
       </View>
-      {problem && <Notice message={problem} />}
       <Button
         label={chosen.trial ? 'Start free trial' : 'Subscribe'}
-        disabled={isBusy}
-        onPress={() => purchase(chosen.plan)}
+        disabled={Boolean(progress.pending)}
+        onPress={() => onBuy(chosen.plan)}
       />
-      <AppText
-        aria-live="polite"
-        variant="caption"
-        tone="muted"
-        className="text-center"
-      >
-        {isBusy ? 'Waiting for the store…' : renewalTerms(chosen)}
+      <AppText variant="caption" tone="muted" className="text-center">
+        {renewalTerms(chosen)}
       </AppText>
     </>
   );

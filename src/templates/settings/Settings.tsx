@@ -9,6 +9,7 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { Section } from '@/components/Section';
 import { edition } from '@/services/edition';
 import { useSubscriptionStore } from '@/stores/subscription.store';
+import { openPrivacy, openTerms } from '@/templates/legal/links';
 
 import { BackupSection } from './BackupSection';
 import { DailyReminder } from './DailyReminder';
@@ -32,20 +33,22 @@ export const Settings = (): ReactElement => {
           <SkyAlertsSection>
             <DailyReminder />
           </SkyAlertsSection>
-          <LockSection />
         </>
       )}
+      <LockSection />
       <BackupSection />
       <SubscriptionSection />
-      {hasAccess && (
-        <Section title="About" note={CREDITS}>
+      <Section title="About" note={CREDITS}>
+        {hasAccess && (
           <Row
             icon="book-open-outline"
             label="Getting started guide"
             onPress={() => router.navigate('/guide')}
           />
-        </Section>
-      )}
+        )}
+        <Row icon="shield-outline" label="Privacy" onPress={openPrivacy} />
+        <Row icon="text-box-outline" label="Terms" onPress={openTerms} />
+      </Section>
       {ExtraSettings && <ExtraSettings onChange={refreshExternalState} />}
     </ScrollScreen>
   );

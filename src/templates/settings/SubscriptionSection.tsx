@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 
-import {
-  manageSubscription,
-  restorePurchases,
-} from '@/actions/subscription.actions';
-import { Notice } from '@/components/Notice';
+import { manageSubscription } from '@/actions/subscription.actions';
+import { BillingStatus } from '@/components/paywall/BillingStatus';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { capitalise } from '@/helpers/text/words';
 import { formatDate } from '@/helpers/time/format';
+import { useBilling } from '@/hooks/useBilling';
 import { useSubscriptionStore } from '@/stores/subscription.store';
 
 export const SubscriptionSection = (): ReactElement => {
-  const { hasAccess, entitlement, isBusy, problem } = useSubscriptionStore();
+  const { hasAccess, entitlement } = useSubscriptionStore();
+  const { progress, restore } = useBilling();
   return (
     <Section title="Subscription">
       {hasAccess && entitlement && (
@@ -26,10 +25,10 @@ export const SubscriptionSection = (): ReactElement => {
       <Row
         icon="refresh"
         label="Restore purchases"
-        disabled={isBusy}
-        onPress={restorePurchases}
+        disabled={progress.pending === 'restore'}
+        onPress={restore}
       />
-      {problem && <Notice message={problem} />}
+      <BillingStatus {...progress} />
     </Section>
   );
 };
