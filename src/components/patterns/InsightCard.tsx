@@ -31,6 +31,7 @@ export const InsightCard = ({
     strength,
     overallShare,
     cycles,
+    others,
   },
   onPress,
 }: InsightCardProps): ReactElement => {
@@ -38,6 +39,12 @@ export const InsightCard = ({
     overallShare === null
       ? 'There is too little to compare yet.'
       : `${formatShare(support.length / outOf)} at this phase, ${formatShare(overallShare)} overall.`;
+  const alsoAround = others
+    .map(
+      ({ name, counts, size }) =>
+        `${phaseLabel(name)} (${formatNumber(counts[emotion])} of ${formatNumber(size)})`,
+    )
+    .join(' and ');
   return (
     <Touch
       onPress={onPress}
@@ -62,6 +69,11 @@ export const InsightCard = ({
         <AppText variant="caption" tone="muted">
           {`${comparison} From ${countOf(cycles, 'lunar cycle')}.`}
         </AppText>
+        {others.length > 0 && (
+          <AppText variant="caption" tone="muted">
+            {`Also around ${alsoAround}.`}
+          </AppText>
+        )}
       </View>
       <Icon name="chevron-right" />
     </Touch>

@@ -9,13 +9,15 @@ import type { Point } from '@/helpers/insights/wheel';
 import {
   angleAt,
   entriesAtPoint,
-  entriesNearAngle,
+  isNearAngle,
+  isOnRing,
   pointAt,
   RIM,
 } from '@/helpers/insights/wheel';
 import { centreAngleOf, phaseLabel } from '@/helpers/sky/moon';
 import { countEntries, formatNumber } from '@/helpers/text/words';
 import type { Entry } from '@/types/entry';
+import type { EntryPick } from '@/types/patterns';
 import { PHASE_NAMES } from '@/types/sky';
 
 import { WheelChart } from './WheelChart';
@@ -27,8 +29,8 @@ interface WheelProps {
   nowAngle: number;
   /** With the ring of Moons. */
   size: number;
-  onOpen: (entry: Entry) => void;
-  onList: (title: string, entries: Entry[]) => void;
+  onOpen: (id: string) => void;
+  onList: (pick: EntryPick) => void;
 }
 
 export const Wheel = ({
@@ -45,14 +47,23 @@ export const Wheel = ({
   const tap = (): void => {
     const reach = (THUMB / 2) * unitsPerPixel;
     const found = entriesAtPoint(entries, touched.current, reach);
-    if (found.length === 1) onOpen(found[0]);
-    else if (found.length) onList('At this point', found);
+    // An entry that is given another date leaves the point.
+    const angles = new Map(found.map(({ id, phaseAngle }) => [id, phaseAngle]));
+    if (found.length === 1) onOpen(found[0].id);
+    else if (found.length)
+      onList({
+        title: 'At this point',
+        includes: ({ id, phaseAngle }) => angles.get(id) === phaseAngle,
+      });
   };
-  const hold = (): void =>
-    onList(
-      'Nearby entries',
-      entriesNearAngle(entries, angleAt(touched.current)),
-    );
+  const hold = (): void => {
+    if (!isOnRing(touched.current)) return;
+    const angle = angleAt(touched.current);
+    onList({
+      title: 'Nearby entries',
+      includes: (entry) => isNearAngle(entry, angle),
+    });
+  };
 
   return (
     <View
@@ -93,10 +104,10 @@ export const Wheel = ({
             key={phase}
             aria-label={`${phaseLabel(phase)} entries`}
             onPress={() =>
-              onList(
-                phaseLabel(phase),
-                entries.filter(({ phaseName }) => phaseName === phase),
-              )
+              onList({
+                title: phaseLabel(phase),
+                includes: ({ phaseName }) => phaseName === phase,
+              })
             }
             className="absolute w-11 items-center justify-center rounded-full"
             style={{ left: radius + x, top: radius + y }}

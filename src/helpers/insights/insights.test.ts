@@ -40,7 +40,7 @@ test('a lead of exactly 15 points counts, and entries with no emotion count in b
   expect(cards(...full, ['New', 1, 'joy'], ['New', 18])).toEqual([]);
 });
 
-test('every recorded emotion counts, and each gets one card, where its share is highest', () => {
+test('every recorded emotion counts, and each gets one card, where most entries record it', () => {
   expect(
     cards(
       ['Full', 5, 'joy', 'love'],
@@ -48,7 +48,7 @@ test('every recorded emotion counts, and each gets one card, where its share is 
       ['New', 1],
       ['Last Quarter', 30],
     ),
-  ).toEqual(['joy Full 5/5 early', 'love Full 5/5 early']);
+  ).toEqual(['joy New 8/9 early', 'love Full 5/5 early']);
 });
 
 test('the card over a whole small journal needs 5 to 14 entries and more than half of them', () => {

@@ -21,7 +21,17 @@ export interface Insight {
   /** The emotion's share of all entries. Null when there is too little to compare. */
   overallShare: number | null;
   cycles: number;
+  /** Other phases where the emotion stands out. */
+  others: Tally<PhaseName>[];
 }
+
+/** Whether an entry is one of those behind a card. */
+export const supports = (
+  entry: Entry,
+  { emotion, phaseName }: Pick<Insight, 'emotion' | 'phaseName'>,
+): boolean =>
+  entry.phaseName === phaseName &&
+  entry.emotions.some((each) => each.emotion === emotion);
 
 const strengthOf = (size: number): Insight['strength'] => {
   if (size >= STRONGER_FROM) return 'stronger';
@@ -40,11 +50,10 @@ export const insightsFrom = (
     phaseName: PhaseName,
     outOf: number,
     overallShare: number | null,
+    others: Tally<PhaseName>[] = [],
   ): Insight => {
-    const support = entries.filter(
-      (entry) =>
-        entry.phaseName === phaseName &&
-        entry.emotions.some((each) => each.emotion === emotion),
+    const support = entries.filter((entry) =>
+      supports(entry, { emotion, phaseName }),
     );
     const cycles = new Set(support.map(cycleOf)).size;
     const strength = strengthOf(outOf);
@@ -56,6 +65,7 @@ export const insightsFrom = (
       strength,
       overallShare,
       cycles,
+      others,
     };
   };
 
@@ -68,15 +78,12 @@ export const insightsFrom = (
     const leads = ({ size, counts }: Tally<PhaseName>): boolean =>
       100 * (counts[emotion] * total - overall * size) >=
       SMALLEST_LEAD_IN_POINTS * size * total;
-    return phases
+    const [first, ...others] = phases
       .filter((phase) => phase.size >= SMALLEST_GROUP && leads(phase))
-      .sort(
-        (a, b) =>
-          b.counts[emotion] * a.size - a.counts[emotion] * b.size ||
-          b.size - a.size,
-      )
-      .slice(0, 1)
-      .map(({ name, size }) => insight(emotion, name, size, overall / total));
+      .sort((a, b) => b.counts[emotion] - a.counts[emotion] || a.size - b.size);
+    return first
+      ? [insight(emotion, first.name, first.size, overall / total, others)]
+      : [];
   };
 
   const mostOfJournal = (emotion: Emotion): Insight[] =>
@@ -88,5 +95,5 @@ export const insightsFrom = (
   const isSmall = total >= SMALLEST_GROUP && total < GROWING_FROM;
   return (
     !compared.length && isSmall ? EMOTIONS.flatMap(mostOfJournal) : compared
-  ).sort((a, b) => b.support.length - a.support.length);
+  ).sort((a, b) => b.support.length - a.support.length || a.outOf - b.outOf);
 };

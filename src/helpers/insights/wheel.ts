@@ -1,7 +1,7 @@
 import { DEGREE } from '@/helpers/degree';
 import { primaryEmotionOf } from '@/helpers/journal/entries';
-import { entriesBetween } from '@/helpers/journal/order';
-import { DAY } from '@/helpers/time/wallTime';
+import { entriesDated } from '@/helpers/journal/order';
+import { addDays } from '@/helpers/time/wallTime';
 import type { Emotion, Entry } from '@/types/entry';
 
 /** Radii from the Wheel's centre, in units so fine that whole ones place a dot well. */
@@ -12,9 +12,14 @@ const OLDEST = 380;
 
 const NEARBY_DEGREES = 15;
 
-const DAYS_IN = { '30 d': 30, '90 d': 90, '1 y': 365, All: Infinity };
-export type TimeFrame = keyof typeof DAYS_IN;
+const DAYS_IN = { '30 d': 30, '90 d': 90, '1 y': 365, All: null };
+type TimeFrame = keyof typeof DAYS_IN;
 export const TIME_FRAMES = Object.keys(DAYS_IN) as TimeFrame[];
+
+export interface WheelFilter {
+  frame: TimeFrame;
+  emotions: readonly Emotion[];
+}
 
 export interface Point {
   x: number;
@@ -30,15 +35,25 @@ export const pointAt = (phaseAngle: number, radius: number): Point => ({
 export const angleAt = ({ x, y }: Point): number =>
   (Math.atan2(x, -y) / DEGREE + 360) % 360;
 
+/** Between the hub and the rim, where dots lie. */
+export const isOnRing = ({ x, y }: Point): boolean => {
+  const radius = Math.hypot(x, y);
+  return radius >= HUB && radius <= RIM;
+};
+
+/** A time frame is so many calendar days up to today, as in the Journal. */
 export const entriesOnWheel = (
   entries: readonly Entry[],
-  frame: TimeFrame,
-  emotions: readonly (Emotion | null)[],
-  now: number,
-): Entry[] => {
-  const recent = entriesBetween(entries, now - DAYS_IN[frame] * DAY, Infinity);
-  return emotions.length
-    ? recent.filter((entry) => emotions.includes(primaryEmotionOf(entry)))
+  { frame, emotions }: WheelFilter,
+  today: string,
+): readonly Entry[] => {
+  const days = DAYS_IN[frame];
+  const recent = days
+    ? entriesDated(entries, addDays(today, 1 - days), today)
+    : entries;
+  const wanted = new Set<Emotion | null>(emotions);
+  return wanted.size
+    ? recent.filter((entry) => wanted.has(primaryEmotionOf(entry)))
     : recent;
 };
 
@@ -85,11 +100,7 @@ export const entriesAtPoint = (
     : [];
 };
 
-export const entriesNearAngle = (
-  entries: readonly Entry[],
-  angle: number,
-): Entry[] =>
-  entries.filter(({ phaseAngle }) => {
-    const gap = Math.abs(phaseAngle - angle);
-    return Math.min(gap, 360 - gap) <= NEARBY_DEGREES;
-  });
+export const isNearAngle = ({ phaseAngle }: Entry, angle: number): boolean => {
+  const gap = Math.abs(phaseAngle - angle);
+  return Math.min(gap, 360 - gap) <= NEARBY_DEGREES;
+};

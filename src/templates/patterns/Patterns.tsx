@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { openEditor, openEntry } from '@/actions/navigation.actions';
@@ -8,15 +8,19 @@ import { Column } from '@/components/Column';
 import { EmptyState } from '@/components/EmptyState';
 import { Loading } from '@/components/Loading';
 import { PaneHint } from '@/components/PaneHint';
-import { Panes } from '@/components/Panes';
+import { ChartPanes } from '@/components/patterns/ChartPanes';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Segments } from '@/components/Segments';
+import type { WheelFilter } from '@/helpers/insights/wheel';
+import { entriesOnWheel } from '@/helpers/insights/wheel';
+import { phoneDay } from '@/helpers/time/wallTime';
 import { useEntry } from '@/hooks/useEntry';
 import { useIsWide } from '@/hooks/useLayout';
+import { useNow } from '@/hooks/useNow';
 import { useJournalStore } from '@/stores/journal.store';
 import { EntryView } from '@/templates/journal/EntryView';
 import { JournalNotice } from '@/templates/journal/JournalNotice';
-import type { Entry } from '@/types/entry';
+import type { EntryPick } from '@/types/patterns';
 
 import { InsightsView } from './InsightsView';
 import { PickedEntries } from './PickedEntries';
@@ -24,26 +28,39 @@ import { WheelView } from './WheelView';
 
 const VIEWS = ['Wheel', 'Insights'] as const;
 
-interface Picked {
-  title: string;
-  ids: Set<string>;
-}
-
 export const Patterns = (): ReactElement => {
   const isWide = useIsWide();
   const entries = useJournalStore((state) => state.entries);
   // Figures from half a journal would be wrong.
   const isLoading = useJournalStore(({ status }) => status === 'loading');
   const [view, setView] = useState<(typeof VIEWS)[number]>('Wheel');
-  const [picked, setPicked] = useState<Picked | null>(null);
+  const [filter, setFilter] = useState<WheelFilter>({
+    frame: 'All',
+    emotions: [],
+  });
+  const [pick, setPick] = useState<EntryPick | null>(null);
   const [selectedId, select] = useState<string | null>(null);
   const selected = useEntry(selectedId);
+  const today = phoneDay(useNow());
+  const shown = useMemo(
+    () => (view === 'Wheel' ? entriesOnWheel(entries, filter, today) : entries),
+    [view, entries, filter, today],
+  );
+  const ids = useMemo(() => shown.map(({ id }) => id), [shown]);
 
-  const list = (title: string, found: Entry[]): void =>
-    setPicked({ title, ids: new Set(found.map(({ id }) => id)) });
-  const open = ({ id }: Entry): void => {
-    setPicked(null);
-    (isWide ? select : openEntry)(id);
+  const open = (id: string): void => {
+    setPick(null);
+    if (isWide) select(id);
+    else openEntry(id, ids);
+  };
+  const changeView = (next: typeof view): void => {
+    setPick(null);
+    setView(next);
+  };
+  const changeFilter = (next: WheelFilter): void => {
+    if (selected && !entriesOnWheel([selected], next, today).length)
+      select(null);
+    setFilter(next);
   };
 
   const content = (): ReactElement => {
@@ -59,24 +76,30 @@ export const Patterns = (): ReactElement => {
       );
     }
     return view === 'Wheel' ? (
-      <WheelView entries={entries} onOpen={open} onList={list} />
+      <WheelView
+        entries={shown}
+        filter={filter}
+        onFilter={changeFilter}
+        onOpen={open}
+        onList={setPick}
+      />
     ) : (
-      <InsightsView entries={entries} onList={list} />
+      <InsightsView entries={entries} onList={setPick} />
     );
   };
 
   return (
-    <Panes
+    <ChartPanes
       detail={
-        picked && {
-          title: picked.title,
-          onClose: () => setPicked(null),
-          children: <PickedEntries ids={picked.ids} />,
+        pick && {
+          title: pick.title,
+          onClose: () => setPick(null),
+          children: <PickedEntries among={shown} pick={pick} />,
         }
       }
       second={
         selected ? (
-          <EntryView isPane entry={selected} onOpen={select} />
+          <EntryView isPane entry={selected} ids={ids} onOpen={select} />
         ) : (
           <PaneHint text="Choose a dot, a Moon or a card, and its entries open here." />
         )
@@ -84,12 +107,12 @@ export const Patterns = (): ReactElement => {
     >
       <ScreenHeader title="Patterns" />
       <View className="px-4 pb-2">
-        <Segments names={VIEWS} chosen={view} onChoose={setView} />
+        <Segments names={VIEWS} chosen={view} onChoose={changeView} />
       </View>
       <Column key={view} className="px-4 pb-6">
         <JournalNotice />
         {content()}
       </Column>
-    </Panes>
+    </ChartPanes>
   );
 };

@@ -1,33 +1,33 @@
 import type { ReactElement } from 'react';
 import { useMemo } from 'react';
 
-import { openEntry } from '@/actions/navigation.actions';
 import { AppText } from '@/components/AppText';
 import { EntryList } from '@/components/journal/EntryList';
 import { countEntries } from '@/helpers/text/words';
-import { useJournalStore } from '@/stores/journal.store';
+import { useOpenEntry } from '@/hooks/useOpenEntry';
+import type { Entry } from '@/types/entry';
+import type { EntryPick } from '@/types/patterns';
 
 interface PickedEntriesProps {
-  /** Ids rather than entries, so that the list follows an edit or a delete. */
-  ids: ReadonlySet<string>;
+  /** Those of the Wheel, or of the Insights. */
+  among: readonly Entry[];
+  pick: EntryPick;
 }
 
-export const PickedEntries = ({ ids }: PickedEntriesProps): ReactElement => {
-  const all = useJournalStore((state) => state.entries);
-  const entries = useMemo(
-    () => all.filter(({ id }) => ids.has(id)),
-    [all, ids],
-  );
+export const PickedEntries = ({
+  among,
+  pick,
+}: PickedEntriesProps): ReactElement => {
+  const entries = useMemo(() => among.filter(pick.includes), [among, pick]);
+  const open = useOpenEntry(entries);
   return (
     <EntryList
       entries={entries}
-      subject={ids}
-      onOpen={openEntry}
+      subject={pick}
+      onOpen={open}
       header={
         <AppText variant="small" tone="muted" className="pb-2.5">
-          {entries.length
-            ? countEntries(entries.length)
-            : 'No entries here yet.'}
+          {entries.length ? countEntries(entries.length) : 'No entries here.'}
         </AppText>
       }
     />

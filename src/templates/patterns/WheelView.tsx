@@ -1,39 +1,45 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Choices } from '@/components/Choices';
+import { useChartPaneWidth } from '@/components/patterns/ChartPanes';
 import { Wheel } from '@/components/patterns/Wheel';
-import type { TimeFrame } from '@/helpers/insights/wheel';
-import { entriesOnWheel, TIME_FRAMES } from '@/helpers/insights/wheel';
+import type { WheelFilter } from '@/helpers/insights/wheel';
+import { TIME_FRAMES } from '@/helpers/insights/wheel';
 import { phaseAngleAt } from '@/helpers/sky/moon';
 import { capitalise } from '@/helpers/text/words';
 import { toggled } from '@/helpers/toggled';
-import { useFirstPaneWidth } from '@/hooks/useLayout';
 import { useNow } from '@/hooks/useNow';
 import { emotionColors } from '@/theme/colors';
-import type { Emotion } from '@/types/entry';
 import { EMOTIONS } from '@/types/entry';
 
-const LARGEST = 480;
+/** The widest that a Column grows. */
+const LARGEST = 680;
+/** A low window scrolls rather than shrink the Wheel below this. */
+const SMALLEST = 360;
+/** The height of the header, segments and time frames. */
+const ABOVE = 200;
 
-type WheelViewProps = Pick<
+interface WheelViewProps extends Pick<
   ComponentProps<typeof Wheel>,
   'entries' | 'onOpen' | 'onList'
->;
+> {
+  filter: WheelFilter;
+  onFilter: (filter: WheelFilter) => void;
+}
 
 export const WheelView = ({
-  entries,
-  ...rest
+  filter: { frame, emotions },
+  onFilter,
+  ...wheel
 }: WheelViewProps): ReactElement => {
   const now = useNow();
-  const size = Math.min(LARGEST, useFirstPaneWidth() - 16);
-  const [frame, setFrame] = useState<TimeFrame>('All');
-  const [emotions, setEmotions] = useState<Emotion[]>([]);
-  const shown = useMemo(
-    () => entriesOnWheel(entries, frame, emotions, now),
-    [entries, frame, emotions, now],
+  const { height } = useWindowDimensions();
+  const size = Math.min(
+    LARGEST,
+    useChartPaneWidth() - 16,
+    Math.max(SMALLEST, height - ABOVE),
   );
   return (
     <View className="gap-1">
@@ -41,16 +47,11 @@ export const WheelView = ({
         choiceOf="Time frame"
         values={TIME_FRAMES}
         chosen={[frame]}
-        onPress={setFrame}
+        onPress={(next) => onFilter({ frame: next, emotions })}
       />
-      <Wheel
-        {...rest}
-        entries={shown}
-        nowAngle={phaseAngleAt(now)}
-        size={size}
-      />
+      <Wheel {...wheel} nowAngle={phaseAngleAt(now)} size={size} />
       <AppText variant="caption" tone="muted" className="pb-1 text-center">
-        {shown.length
+        {wheel.entries.length
           ? 'Newer entries lie further out, and a ring has no emotion. The dashed line is today. Hold to see entries nearby.'
           : 'No entries match. Try a longer time frame or another emotion.'}
       </AppText>
@@ -59,7 +60,9 @@ export const WheelView = ({
         chosen={emotions}
         labelOf={capitalise}
         dots={emotionColors}
-        onPress={(emotion) => setEmotions(toggled(emotions, emotion))}
+        onPress={(emotion) =>
+          onFilter({ frame, emotions: toggled(emotions, emotion) })
+        }
       />
     </View>
   );
