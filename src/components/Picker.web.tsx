@@ -8,6 +8,7 @@ export const Picker = ({
   label,
   mode,
   value,
+  lastDay = LAST_DAY,
   onChange,
 }: PickerProps): ReactElement => (
   <input
@@ -15,7 +16,7 @@ export const Picker = ({
     type={mode}
     value={value}
     onChange={(event) => onChange(event.target.value)}
-    {...(mode === 'date' && { min: FIRST_DAY, max: LAST_DAY })}
+    {...(mode === 'date' && { min: FIRST_DAY, max: lastDay })}
     className="min-h-11 max-w-full rounded-lg border border-line bg-field px-3 text-base text-ink"
   />
 );

@@ -1,13 +1,12 @@
 import { NativeModules } from 'react-native';
 
-const dialog = {
-  open: () => new Promise(() => undefined),
-  dismiss: async () => true,
-};
+import { pickerDialog } from '../support/pickerDialog';
 
 Object.assign(NativeModules, {
-  RNCDatePicker: dialog,
-  RNCTimePicker: dialog,
-  RNCMaterialDatePicker: dialog,
-  RNCMaterialTimePicker: dialog,
+  RNCDatePicker: pickerDialog,
+  RNCTimePicker: pickerDialog,
+  RNCMaterialDatePicker: pickerDialog,
+  RNCMaterialTimePicker: pickerDialog,
 });
+
+beforeEach(pickerDialog.reset);

@@ -18,11 +18,13 @@ export const SignsSection = (): ReactElement => {
   const today = phoneDay(useNow());
   const profile = usePreferencesStore((state) => state.profile);
   const { western, chinese } = signsOf(profile);
-  const [birthday, changeBirthday] = useStoredField(profile.birthday, (day) =>
-    day && birthdayProblem(day, today)
-      ? null
-      : changeProfile({ birthday: day || null }),
-  );
+  const [birthday, changeBirthday] = useStoredField(profile.birthday, (day) => {
+    if (!day || !birthdayProblem(day, today))
+      return changeProfile({ birthday: day || null });
+    // The refused date stays in the field, so no date typed on the way to it may stay in force.
+    void changeProfile({ birthday: null });
+    return null;
+  });
   const problem = birthday && birthdayProblem(birthday, today);
 
   return (
@@ -31,9 +33,10 @@ export const SignsSection = (): ReactElement => {
         label="Birthday"
         mode="date"
         value={birthday}
+        lastDay={today}
         onChange={changeBirthday}
       />
-      {problem ? <Notice message={problem} /> : null}
+      {problem ? <Notice message={`${problem} None is saved.`} /> : null}
       {profile.birthday && (
         <Button
           kind="link"
