@@ -1,12 +1,13 @@
 import type { City } from '@/helpers/sky/cities';
+import { cityLocation } from '@/helpers/sky/location';
 import { logError } from '@/services/log.service';
 import { findDevice } from '@/services/position.service';
 import { usePreferencesStore } from '@/stores/preferences.store';
 
 import { changeSettings } from './preferences.actions';
 
-export const chooseCity = ({ name, lat, lon, tz }: City): Promise<boolean> =>
-  changeSettings({ location: { name, lat, lon, tz, source: 'manual' } });
+export const chooseCity = (city: City): Promise<boolean> =>
+  changeSettings({ location: cityLocation(city) });
 
 const savedName = (): string | undefined =>
   usePreferencesStore.getState().settings.location?.name;

@@ -4,10 +4,11 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
-import { nearestCity } from '@/helpers/sky/cities';
+import { deviceLocation } from '@/helpers/sky/location';
 import type { Location } from '@/types/preferences';
 
 import { loadCities } from './cities.service';
+import { phoneZone } from './locale.service';
 import { withTimeout } from './scheduler.service';
 
 const FIX_TIMEOUT = 15_000;
@@ -19,20 +20,20 @@ const coarse = (degrees: number): number => Number(degrees.toFixed(2));
 export const findDevice = async (): Promise<Location | null> => {
   const { status } = await requestForegroundPermissionsAsync();
   if (status !== 'granted') return null;
-  const [{ coords }, cities, { default: zoneAt }] = await Promise.all([
+  const [{ coords }, cities] = await Promise.all([
     withTimeout(
       FIX_TIMEOUT,
       getCurrentPositionAsync({ accuracy: Accuracy.Low }),
     ),
     loadCities(),
-    import('@photostructure/tz-lookup'),
   ]);
-  const { latitude, longitude } = coords;
-  return {
-    name: nearestCity(cities, latitude, longitude).name,
-    lat: coarse(latitude),
-    lon: coarse(longitude),
-    tz: zoneAt(latitude, longitude),
-    source: 'device',
-  };
+  return deviceLocation(
+    {
+      lat: coarse(coords.latitude),
+      lon: coarse(coords.longitude),
+      tz: phoneZone(),
+    },
+    cities,
+    Date.now(),
+  );
 };

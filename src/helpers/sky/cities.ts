@@ -1,5 +1,4 @@
-import { DEGREE } from '@/helpers/degree';
-import { fold, searchTerms } from '@/helpers/text/fold';
+import { fold } from '@/helpers/text/fold';
 
 export interface City {
   name: string;
@@ -8,69 +7,66 @@ export interface City {
   lat: number;
   lon: number;
   tz: string;
-  /** The name and the area as a search sees them. */
-  nameKey: string;
+  /** As a search sees them: every name, its own first, and the area with its abbreviations. */
+  namesKey: string;
   areaKey: string;
 }
 
 export type Area = Pick<City, 'area' | 'areaKey' | 'tz'>;
 
 const MOST_SHOWN = 20;
+const RADIX = 36;
 
 /** Folded, with a space before each word, so that a search finds the starts of words. */
 const keyOf = (text: string): string =>
   ` ${fold(text)
-    .replace(/[-.,()/]/g, ' ')
-    .replace(/'/g, '')}`;
+    .replace(/'|\b(\w)\./g, '$1')
+    .replace(/[-.,()/\s]+/g, ' ')}`;
 
 export const areaFrom = (row: string): Area => {
-  const [area, tz] = row.split('|');
-  return { area, tz, areaKey: keyOf(area) };
+  const [area, tz, abbreviations] = row.split('|');
+  return { area, tz, areaKey: keyOf(`${area} ${abbreviations}`) };
 };
 
 export const cityFrom = (row: string, areas: readonly Area[]): City => {
-  const [name, lat, lon, area] = row.split('|');
+  const [name, lat, lon, area, ...otherNames] = row.split('|');
   return {
     name,
-    nameKey: keyOf(name),
-    lat: Number(lat),
-    lon: Number(lon),
-    ...areas[Number(area)],
+    namesKey: keyOf([name, ...otherNames].join('| ')),
+    lat: parseInt(lat, RADIX) / 100,
+    lon: parseInt(lon, RADIX) / 100,
+    ...areas[parseInt(area, RADIX)],
   };
 };
 
-/** Every word must start a word of the name, region or country, and one must be in the name. */
+/** 0 for its own name in full, 1 for another, 2 and 3 for a part of those, and -1 for no match. */
+const rankOf = ({ namesKey, areaKey }: City, words: string[]): number => {
+  if (!words.some((word) => namesKey.includes(word))) return -1;
+  const isPart = (name: string): boolean =>
+    words.some((word) => name.includes(word)) &&
+    words.every((word) => name.includes(word) || areaKey.includes(word));
+  const typed = `${words.join('')} `;
+  const isWhole = (name: string): boolean =>
+    typed.startsWith(`${name.trimEnd()} `) && isPart(name);
+  const [own, ...others] = namesKey.split('|');
+  return [
+    isWhole(own),
+    others.some(isWhole),
+    isPart(own),
+    others.some(isPart),
+  ].indexOf(true);
+};
+
+/**
+ * Every word must start a word of a name or of the area, and one must be in the
+ * name. Exact names come first, and then the larger town.
+ */
 export const searchCities = (
   cities: readonly City[],
   query: string,
 ): City[] => {
-  const starts = searchTerms(keyOf(query)).map((term) => ` ${term}`);
-  const found: City[] = [];
-  if (!starts.length) return found;
-  for (const city of cities) {
-    const { nameKey, areaKey } = city;
-    const isMatch =
-      starts.some((start) => nameKey.includes(start)) &&
-      starts.every(
-        (start) => nameKey.includes(start) || areaKey.includes(start),
-      );
-    if (isMatch && found.push(city) === MOST_SHOWN) break;
-  }
-  return found;
-};
-
-export const nearestCity = (
-  cities: readonly City[],
-  lat: number,
-  lon: number,
-): City => {
-  const narrowing = Math.cos(lat * DEGREE);
-  let nearest = cities[0];
-  let least = Infinity;
-  for (const city of cities) {
-    const east = (((city.lon - lon + 540) % 360) - 180) * narrowing;
-    const gap = east ** 2 + (city.lat - lat) ** 2;
-    if (gap < least) [nearest, least] = [city, gap];
-  }
-  return nearest;
+  const words = keyOf(query).match(/ \S+/g) ?? [];
+  const byRank: City[][] = [[], [], [], []];
+  for (const city of cities) byRank[rankOf(city, words)]?.push(city);
+  return byRank.flat().slice(0, MOST_SHOWN);
 };

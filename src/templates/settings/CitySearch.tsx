@@ -10,6 +10,7 @@ import { TextField } from '@/components/TextField';
 import type { City } from '@/helpers/sky/cities';
 import { searchCities } from '@/helpers/sky/cities';
 import { loadCities } from '@/services/cities.service';
+import { logError } from '@/services/log.service';
 
 interface CitySearchProps {
   onChoose: (city: City) => void;
@@ -26,7 +27,10 @@ export const CitySearch = ({ onChoose }: CitySearchProps): ReactElement => {
   );
 
   useEffect(() => {
-    loadCities().then(setCities, () => setFailed(true));
+    loadCities().then(setCities, (error) => {
+      logError('cities.load', error);
+      setFailed(true);
+    });
   }, []);
 
   if (hasFailed)
