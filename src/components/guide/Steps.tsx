@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -10,6 +10,9 @@ import { SafeFrame } from '@/components/SafeFrame';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBack } from '@/hooks/useBack';
 import { useIsShort } from '@/hooks/useLayout';
+
+/** In a lower window the picture shrinks, to leave the words their room. */
+const FULL_PICTURE_FROM = 720;
 
 export interface Step {
   title: string;
@@ -35,6 +38,7 @@ interface StepsProps {
 
 export const Steps = ({ steps, onDone }: StepsProps): ReactElement => {
   const isShort = useIsShort();
+  const isLow = useWindowDimensions().height < FULL_PICTURE_FROM;
   const [at, setAt] = useState(0);
   const { title, text, picture, form } = steps[at];
   useAnnouncement(title);
@@ -57,7 +61,11 @@ export const Steps = ({ steps, onDone }: StepsProps): ReactElement => {
         </View>
         <Column key={at} className="justify-center gap-3 px-4 pb-4">
           {picture && !isShort && (
-            <View aria-hidden className="h-64 items-center justify-center">
+            <View
+              aria-hidden
+              className={`h-64 items-center justify-center ${isLow ? '-my-10' : ''}`}
+              style={{ transform: [{ scale: isLow ? 0.7 : 1 }] }}
+            >
               {picture}
             </View>
           )}

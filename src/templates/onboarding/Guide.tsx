@@ -12,17 +12,17 @@ import { Steps } from '@/components/guide/Steps';
 export const GUIDE_CARDS: readonly Step[] = [
   {
     title: 'Write beside the Moon',
-    text: 'Each entry keeps the Moon of its moment. When words are slow, open Inspiration: a prompt lands where you are, and your place is kept.',
+    text: 'Each entry keeps the Moon of its moment. When words are slow, Inspiration puts a prompt where you are. Undo takes back a slip, even after you close the app.',
     picture: <WritingPicture />,
   },
   {
-    title: 'See your months as a wheel',
-    text: 'Note up to three emotions as you write. Each entry becomes a dot on the lunar Wheel, and insights grow with your journal.',
+    title: 'Follow each cycle',
+    text: 'Set an intention as the Moon grows, and it comes back to you at the Full Moon. Each entry becomes a dot on the Wheel, in the colour of its emotion.',
     picture: <WheelPicture />,
   },
   {
     title: 'Yours alone',
-    text: 'There is no account and nothing is uploaded. In Settings you can set a PIN, and make a backup in case this device is lost.',
+    text: 'There is no account and nothing is uploaded. What you delete waits 30 days in Recently deleted. In Settings you can set a PIN and make a backup.',
     picture: <PrivacyPicture />,
   },
 ];
