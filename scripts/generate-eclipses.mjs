@@ -1,7 +1,14 @@
 // Finding one eclipse takes a phone up to 30 ms, so they are found here, once.
 import {
+  AngleBetween,
+  Body,
+  GeoMoon,
+  GeoVector,
+  KM_PER_AU,
   NextGlobalSolarEclipse,
   NextLunarEclipse,
+  RAD2DEG,
+  Search,
   SearchGlobalSolarEclipse,
   SearchLunarEclipse,
 } from 'astronomy-engine';
@@ -51,6 +58,26 @@ const lunarRow = (eclipse) => ({
   ),
 });
 
+const RADII_IN_KM = { sun: 695_700, moon: 1737.4, earth: 6371 };
+
+/** Degrees by which the Moon's penumbra misses the Earth. */
+const penumbraGap = (time) => {
+  const [sun, moon] = [GeoVector(Body.Sun, time, true), GeoMoon(time)];
+  const seenAt = (radius, body) =>
+    (RAD2DEG * radius) / (body.Length() * KM_PER_AU);
+  return (
+    AngleBetween(sun, moon) -
+    seenAt(RADII_IN_KM.moon + RADII_IN_KM.earth, moon) -
+    seenAt(RADII_IN_KM.sun - RADII_IN_KM.earth, sun)
+  );
+};
+
+/** From the first contact anywhere on Earth to the last. */
+const solarMinutes = ({ peak }) => {
+  const end = Search(penumbraGap, peak, peak.AddDays(0.2));
+  return minutesOf((end.ut - peak.ut) * 24 * 60);
+};
+
 const solarRow = (eclipse) => {
   const day = eclipse.peak.date.toISOString().slice(0, 10);
   return {
@@ -59,6 +86,7 @@ const solarRow = (eclipse) => {
       Object.keys(DAYS_BY_KIND).find((kind) =>
         DAYS_BY_KIND[kind].includes(day),
       ) ?? eclipse.kind,
+    minutes: solarMinutes(eclipse),
     place:
       eclipse.latitude === undefined
         ? null

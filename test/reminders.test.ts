@@ -17,6 +17,7 @@ import { textOf, write, writeEntry } from './support/editor';
 import { aDraft } from './support/fixtures';
 import { notifications } from './support/notifications';
 import { pick } from './support/pickers';
+import { zoneSetting } from './support/zone';
 
 const MORNING = '2027-01-18T09:00:00Z';
 
@@ -68,6 +69,38 @@ test('writing before 04:00, or a draft, leaves the coming reminder in place', as
   await writeEntry('Could not sleep.');
   expect(pending()[0]).toBe('2027-01-18T20:00');
 });
+
+test.each(['2027-01-18T23:30:00Z', '2027-01-19T00:10:00Z'])(
+  'an entry at %s takes away that night’s 00:30 reminder',
+  async (now) => {
+    await openWithReminder({ now, settings: { reminderTime: '00:30' } });
+    expect(pending()[0]).toBe('2027-01-19T00:30');
+    await writeEntry('Before bed.');
+    expect(pending()[0]).toBe('2027-01-20T00:30');
+  },
+);
+
+test.each([
+  ['lunar_eclipse', 'Europe/Athens', '2028-12-20', '2028-12-30T18:00'],
+  // It peaks at 21:29 and starts at 18:27.
+  ['solar_eclipse', 'Asia/Kolkata', '2027-02-01', '2027-02-05T18:00'],
+  // At 20:25 on the 20th.
+  ['equinox', 'Europe/Lisbon', '2027-03-01', '2027-03-19T18:00'],
+])(
+  'a %s is announced three hours ahead or more in %s',
+  async (type, zone, now, time) => {
+    zoneSetting.name = zone;
+    await openWithReminder({
+      url: '/events',
+      now,
+      settings: { notifyTypes: [type] },
+    });
+    expect(pending()).toEqual([time]);
+    expect(sees('Sky events, at 18:00 and at least three hours ahead')).toBe(
+      true,
+    );
+  },
+);
 
 test('across a clock change every reminder keeps its local time, and iOS gets the soonest 64', async () => {
   await openWithReminder({

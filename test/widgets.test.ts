@@ -96,14 +96,15 @@ describe('with the app closed', () => {
     expect(firstStoredDay()).toBe('2027-01-21');
   });
 
-  test('Next Full Moon moves on during the day of a full moon', async () => {
+  test.each(['NextFullMoon', 'UpcomingEvents'])('%s keeps a full moon through its night', async (name) => {
     await visitAt(TONIGHT);
 
-    expect(await glanceAt('NextFullMoon', '2027-01-22T12:17Z')).toContain(
-      'Today',
-    );
-    expect(await glanceAt('NextFullMoon', '2027-01-22T12:19Z')).toContain(
-      'In 29 days',
+    expect(await glanceAt(name, '2027-01-22T23:59Z')).toContain('Today');
+    expect(await glanceAt(name, '2027-01-23T00:00Z')).toContain('Tonight');
+    await visitAt('2027-01-23T01:00Z');
+    expect(await glanceAt(name, '2027-01-23T03:59Z')).toContain('Tonight');
+    expect(await glanceAt(name, '2027-01-23T04:00Z')).not.toContain(
+      'Fri 22 Jan, 12:18',
     );
   });
 

@@ -1,9 +1,10 @@
 import { eventsBetween } from '@/helpers/sky/events';
-import { eventNote, eventTime } from '@/helpers/sky/eventText';
+import { eventNote, eventWhen } from '@/helpers/sky/eventText';
+import { nightEnd, wakingDay } from '@/helpers/time/night';
 import {
   addDays,
   DAY,
-  midnightAfter,
+  HOUR,
   phoneDay,
   phoneInstant,
 } from '@/helpers/time/wallTime';
@@ -13,20 +14,21 @@ import type { Reminder } from '@/types/reminders';
 import type { SkyEvent } from '@/types/sky';
 
 const DAYS_AHEAD = 60;
-/** Writing before this hour belongs to the evening before. */
-const MORNING = '04:00';
-const ANNOUNCED_AT = '18:00';
+export const ANNOUNCED_AT = '18:00';
+const LEAST_NOTICE = 3 * HOUR;
 const DAILY = 'daily-';
 
 export const isDailyReminder = (id: string): boolean => id.startsWith(DAILY);
 
-const wasWrittenOn = (entries: readonly Entry[], day: string): boolean => {
-  const from = phoneInstant(day, MORNING);
-  const to = midnightAfter(day);
-  return entries.some(({ createdAt }) => {
+/** No daily reminder comes before this instant, which is the end of the night once the day has an entry. */
+const quietUntil = (entries: readonly Entry[], now: number): number => {
+  const today = wakingDay(now);
+  const [from, to] = [addDays(today, -1), today].map(nightEnd);
+  const isWritten = entries.some(({ createdAt }) => {
     const instant = Date.parse(createdAt);
     return instant >= from && instant < to;
   });
+  return isWritten ? to : now;
 };
 
 const dailyReminders = (
@@ -35,22 +37,25 @@ const dailyReminders = (
   now: number,
 ): Reminder[] => {
   const today = phoneDay(now);
+  const earliest = quietUntil(entries, now);
   return Array.from({ length: DAYS_AHEAD + 1 }, (_, index) =>
     addDays(today, index),
   )
-    .slice(wasWrittenOn(entries, today) ? 1 : 0)
     .map((day) => ({
       id: DAILY + day,
       at: phoneInstant(day, clock),
       title: 'A moment to write',
       body: 'Your journal is here whenever you are ready.',
-    }));
+    }))
+    .filter(({ at }) => at >= earliest);
 };
 
-const eveningBefore = ({ peak }: SkyEvent): number => {
-  const day = phoneDay(peak);
+const announcedAt = ({ type, start, peak }: SkyEvent): number => {
+  // A shower starts weeks before it is worth watching.
+  const latest = (type === 'meteor_shower' ? peak : start) - LEAST_NOTICE;
+  const day = phoneDay(latest);
   const sameDay = phoneInstant(day, ANNOUNCED_AT);
-  return sameDay < peak
+  return sameDay <= latest
     ? sameDay
     : phoneInstant(addDays(day, -1), ANNOUNCED_AT);
 };
@@ -66,9 +71,9 @@ export const planReminders = (
   const announcements = eventsBetween(now, end + 2 * DAY, notifyTypes).map(
     (event) => ({
       id: event.id,
-      at: eveningBefore(event),
+      at: announcedAt(event),
       title: event.name,
-      body: `${eventTime(event, hour12, 'dddd D MMMM')}. ${eventNote(event, location) ?? ''}`.trim(),
+      body: `${eventWhen(event, hour12, 'dddd D MMMM')}. ${eventNote(event, location) ?? ''}`.trim(),
     }),
   );
   return [

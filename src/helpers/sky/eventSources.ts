@@ -55,19 +55,25 @@ const phases: EventSource = (from, to, types) =>
     eventAt(phaseEventType(phaseName), phaseLabel(phaseName), at),
   );
 
+const eclipseAt = (
+  body: 'lunar' | 'solar',
+  { peak, kind }: { peak: number; kind: string },
+  minutes: number,
+): SkyEvent => ({
+  ...eventAt(`${body}_eclipse`, `${capitalise(kind)} ${body} eclipse`, peak),
+  start: peak - (minutes / 2) * MINUTE,
+  end: peak + (minutes / 2) * MINUTE,
+});
+
 const eclipses: EventSource = (from, to) => {
   const isInRange = ({ peak }: { peak: number }): boolean =>
     peak >= from && peak < to;
   return [
     ...LUNAR_ECLIPSES.filter(isInRange).map(
-      ({ peak, kind, minutes: [penumbral] }) => ({
-        ...eventAt('lunar_eclipse', `${capitalise(kind)} lunar eclipse`, peak),
-        start: peak - (penumbral / 2) * MINUTE,
-        end: peak + (penumbral / 2) * MINUTE,
-      }),
+      ({ minutes: [penumbral], ...row }) => eclipseAt('lunar', row, penumbral),
     ),
-    ...SOLAR_ECLIPSES.filter(isInRange).map(({ peak, kind }) =>
-      eventAt('solar_eclipse', `${capitalise(kind)} solar eclipse`, peak),
+    ...SOLAR_ECLIPSES.filter(isInRange).map((row) =>
+      eclipseAt('solar', row, row.minutes),
     ),
   ];
 };

@@ -1,13 +1,24 @@
 import LUNAR_ECLIPSES from '@/content/lunarEclipses.json';
 import SOLAR_ECLIPSES from '@/content/solarEclipses.json';
 import { capitalise } from '@/helpers/text/words';
-import { formatDay, formatMoment, formatSpan } from '@/helpers/time/format';
+import {
+  formatClock,
+  formatDay,
+  formatMoment,
+  formatSpan,
+} from '@/helpers/time/format';
 import { nearestMinute } from '@/helpers/time/nearestMinute';
-import { MINUTE, phoneTime } from '@/helpers/time/wallTime';
+import {
+  clockOf,
+  daysBetween,
+  MINUTE,
+  phoneTime,
+} from '@/helpers/time/wallTime';
 import type { Location } from '@/types/preferences';
 import type { SkyEvent } from '@/types/sky';
 
 import { utcDay } from './eventSources';
+import { formatPosition } from './location';
 
 const NORTHERN_SEASONS = ['spring', 'summer', 'autumn', 'winter'];
 const WORLDWIDE = 'Listed for the whole world; it may not show where you are.';
@@ -18,6 +29,23 @@ export const eventTime = (
   hour12: boolean,
   datePattern = 'ddd D MMM YYYY',
 ): string => formatMoment(nearestMinute(phoneTime(peak)), datePattern, hour12);
+
+const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'];
+
+/** `Today, 12:18`, or `Peak Fri 13 Aug, 09:10` for an event that lasts. Days next to `today` go by name. */
+export const eventWhen = (
+  event: SkyEvent,
+  hour12: boolean,
+  datePattern: string,
+  today?: string,
+): string => {
+  const time = nearestMinute(phoneTime(event.peak));
+  const nearDay = today && NEAR_DAYS[daysBetween(today, time) + 1];
+  const when = nearDay
+    ? `${nearDay}, ${formatClock(clockOf(time), hour12)}`
+    : formatMoment(time, datePattern, hour12);
+  return event.end === null ? capitalise(when) : `Peak ${when}`;
+};
 
 const showerNote = ({ start, peak, end, zhr }: SkyEvent): string => {
   // The window is published as dates, which are the same in every zone.
@@ -46,14 +74,11 @@ const lunarEclipseNote = ({ peak }: SkyEvent): string => {
   return `${total ? 'Total' : 'Partial'} for ${length}. ${WORLDWIDE}`;
 };
 
-const degrees = (value: number, positive: string, negative: string): string =>
-  `${Math.round(Math.abs(value))}°${value < 0 ? negative : positive}`;
-
 const solarEclipseNote = ({ peak }: SkyEvent): string => {
   const place = SOLAR_ECLIPSES.find((eclipse) => eclipse.peak === peak)?.place;
   if (!place) return WORLDWIDE;
   const [lat, lon] = place;
-  return `Greatest at ${degrees(lat, 'N', 'S')} ${degrees(lon, 'E', 'W')}. ${WORLDWIDE}`;
+  return `Greatest at ${formatPosition(lat, lon, 0)}. ${WORLDWIDE}`;
 };
 
 /** What there is to know beyond an event's name and time. */

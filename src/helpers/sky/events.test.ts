@@ -29,3 +29,8 @@ test('ids stay as entries have stored them', () => {
     'full-moon-2027-08-17',
   ]);
 });
+
+test('a solar eclipse starts when it first touches the Earth', () => {
+  const { start } = eventById('total-solar-eclipse-2024-04-08');
+  expect(new Date(start).toISOString()).toMatch(/^2024-04-08T15:42/);
+});

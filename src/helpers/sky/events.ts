@@ -1,3 +1,4 @@
+import { nightEnd, wakingDay } from '@/helpers/time/night';
 import {
   DAY,
   FIRST_DAY,
@@ -8,7 +9,7 @@ import {
 import type { SkyEvent, SkyEventType } from '@/types/sky';
 import { SKY_EVENT_TYPES } from '@/types/sky';
 
-import { EVENT_SOURCES } from './eventSources';
+import { EVENT_SOURCES, utcDay } from './eventSources';
 
 export const PHASE_TYPES: readonly SkyEventType[] = [
   'new_moon',
@@ -45,14 +46,30 @@ export const eventById = (id: string): SkyEvent | null => {
   );
 };
 
-/** Seventeen days always hold two major phases. */
-export const nextEvents = (now: number): SkyEvent[] =>
-  eventsBetween(now, now + 17 * DAY).slice(0, 2);
+/** An event stays through its own date and that night, so those from this instant on are not over. */
+export const eventsShownSince = (now: number): number =>
+  phoneInstant(wakingDay(now));
 
-/** All but the Moon's phases, from the start of today. */
-export const eventsOfYearAhead = (now: number): SkyEvent[] =>
-  eventsBetween(
-    phoneInstant(phoneDay(now)),
+/** The next two, or all of today's and tonight's where there are more. Seventeen days always hold two major phases. */
+export const nextEvents = (now: number): SkyEvent[] => {
+  const morning = nightEnd(wakingDay(now));
+  return eventsBetween(eventsShownSince(now), now + 17 * DAY).filter(
+    ({ peak }, index) =>
+      index < 2 || peak < morning || phoneDay(peak) === phoneDay(now),
+  );
+};
+
+/** No shower is active for longer after its peak. */
+const LONGEST_SHOWER_TAIL = 30 * DAY;
+
+/** All but the Moon's phases, with any shower that is still active. */
+export const eventsOfYearAhead = (now: number): SkyEvent[] => {
+  const since = eventsShownSince(now);
+  const isActiveShower = ({ type, peak, end }: SkyEvent): boolean =>
+    type === 'meteor_shower' && utcDay(end ?? peak) >= wakingDay(now);
+  return eventsBetween(
+    since - LONGEST_SHOWER_TAIL,
     now + 365 * DAY,
     SKY_EVENT_TYPES.filter((type) => !PHASE_TYPES.includes(type)),
-  );
+  ).filter((event) => event.peak >= since || isActiveShower(event));
+};

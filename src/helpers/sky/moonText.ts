@@ -1,7 +1,7 @@
 import { formatShare } from '@/helpers/text/words';
 import { formatSpan } from '@/helpers/time/format';
 import { MINUTE } from '@/helpers/time/wallTime';
-import type { LunarDetails } from '@/types/sky';
+import type { LunarDetails, PhaseName } from '@/types/sky';
 
 import { nearestMajorPhase, nextMajorPhase, phaseLabel } from './moon';
 
@@ -24,8 +24,17 @@ export const nearestPhaseText = (instant: number): string => {
   return `${when} the ${phaseLabel(phaseName)}`;
 };
 
-/** `Full Moon in 3 d 15 h` */
-export const countdownText = (now: number): string => {
+const EXACT_WORDS: Partial<Record<PhaseName, string>> = {
+  New: 'new',
+  Full: 'full',
+};
+
+/** `Full Moon in 3 d 15 h`, or `Exactly full in 8 h` once the phase already has that name. */
+export const countdownText = (now: number, current: PhaseName): string => {
   const { phaseName, at } = nextMajorPhase(now);
-  return `${phaseLabel(phaseName)} in ${formatSpan(at - now)}`;
+  const subject =
+    phaseName === current
+      ? `Exactly ${EXACT_WORDS[phaseName] ?? 'half lit'}`
+      : phaseLabel(phaseName);
+  return `${subject} in ${formatSpan(at - now)}`;
 };

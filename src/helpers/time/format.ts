@@ -1,4 +1,12 @@
-import { clockOf, DAY, dayOf, HOUR, MINUTE, phoneDay } from './wallTime';
+import {
+  clockOf,
+  DAY,
+  dayOf,
+  daysBetween,
+  HOUR,
+  MINUTE,
+  phoneDay,
+} from './wallTime';
 
 export const MONTH_NAMES = [
   'January',
@@ -46,11 +54,8 @@ export const formatDay = (wallTime: string, pattern: string): string => {
 
 /** `20 December`, with the year once it is too long before `seenFrom` to go without saying. */
 export const formatDayFrom = (wallTime: string, seenFrom: string): string => {
-  const gap = Date.parse(dayOf(seenFrom)) - Date.parse(dayOf(wallTime));
-  return formatDay(
-    wallTime,
-    gap >= 0 && gap < 300 * DAY ? 'D MMMM' : 'D MMMM YYYY',
-  );
+  const gap = daysBetween(wallTime, seenFrom);
+  return formatDay(wallTime, gap >= 0 && gap < 300 ? 'D MMMM' : 'D MMMM YYYY');
 };
 
 /** `21:10` or `9:10 pm`, from `HH:mm`. */

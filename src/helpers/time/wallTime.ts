@@ -25,6 +25,10 @@ export const clockOf = (wallTime: string): string => wallTime.slice(11, 16);
 export const addDays = (day: string, days: number): string =>
   dayOf(new Date(Date.parse(day) + days * DAY).toISOString());
 
+/** Calendar days from one day or wall time to another. */
+export const daysBetween = (from: string, to: string): number =>
+  (Date.parse(dayOf(to)) - Date.parse(dayOf(from))) / DAY;
+
 /** A real calendar day in the years that the sky tables cover. */
 export const isSupportedDay = (day: string): boolean =>
   day >= FIRST_DAY &&

@@ -32,15 +32,15 @@ test.each([
   ]);
 });
 
-test('a shower stays until the day of its peak is over', async () => {
-  const evening = await cardOn('MeteorShowers', '2027-08-13T22:59Z');
-  const midnight = await cardOn('MeteorShowers', '2027-08-13T23:00Z');
+test('a shower stays until the night of its peak is over', async () => {
+  const night = await cardOn('MeteorShowers', '2027-08-14T03:59+01:00');
+  const morning = await cardOn('MeteorShowers', '2027-08-14T04:00+01:00');
 
-  expect(evening.rows[0]).toMatchObject({
+  expect(night.rows[0]).toMatchObject({
     headline: 'Perseids',
-    countdown: 'Today',
+    countdown: 'Tonight',
   });
-  expect(midnight.rows[0].headline).toBe('Draconids');
+  expect(morning.rows[0].headline).toBe('Draconids');
 });
 
 test('a list is read aloud in the order of its rows', async () => {

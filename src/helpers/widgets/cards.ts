@@ -1,8 +1,9 @@
+import { eventsShownSince } from '@/helpers/sky/events';
 import { eventTime } from '@/helpers/sky/eventText';
 import { phaseLabel } from '@/helpers/sky/moon';
 import { formatShare } from '@/helpers/text/words';
 import { formatDay } from '@/helpers/time/format';
-import { DAY, phoneDay, phoneInstant } from '@/helpers/time/wallTime';
+import { daysBetween, phoneDay } from '@/helpers/time/wallTime';
 import type {
   Snapshot,
   SnapshotDay,
@@ -13,7 +14,6 @@ import type {
 } from '@/types/snapshot';
 
 interface Sky extends Snapshot {
-  now: number;
   today: SnapshotDay;
 }
 
@@ -38,10 +38,10 @@ const moonIn = ({ isSouthern }: Sky, phaseAngle: number): WidgetMoon => ({
   turn: isSouthern ? 180 : 0,
 });
 
-/** In calendar days, so that it holds from one midnight to the next. */
+/** In calendar days, so that it holds from one midnight to the next. Yesterday's event still has its night. */
 const countdownTo = ({ peak }: SnapshotEvent, { today }: Sky): string => {
-  const days = (Date.parse(phoneDay(peak)) - Date.parse(today.day)) / DAY;
-  return ['Today', 'Tomorrow'][days] ?? `In ${days} days`;
+  const days = daysBetween(today.day, phoneDay(peak));
+  return ['Tonight', 'Today', 'Tomorrow'][days + 1] ?? `In ${days} days`;
 };
 
 const CONTENTS: Record<WidgetName, (sky: Sky) => Omit<WidgetCard, 'title'>> = {
@@ -58,7 +58,7 @@ const CONTENTS: Record<WidgetName, (sky: Sky) => Omit<WidgetCard, 'title'>> = {
   NextFullMoon: (sky) => ({
     moon: moonIn(sky, 180),
     rows: sky.events
-      .filter(({ type, peak }) => type === 'full_moon' && peak > sky.now)
+      .filter(({ type }) => type === 'full_moon')
       .slice(0, 1)
       .map((fullMoon) => ({
         headline: countdownTo(fullMoon, sky),
@@ -66,30 +66,23 @@ const CONTENTS: Record<WidgetName, (sky: Sky) => Omit<WidgetCard, 'title'>> = {
       })),
   }),
 
-  MeteorShowers: (sky) => {
-    // A shower that peaks by daylight is still worth watching that evening.
-    const since = phoneInstant(sky.today.day);
-    return {
-      rows: sky.events
-        .filter(({ type, peak }) => type === 'meteor_shower' && peak >= since)
-        .slice(0, LIST_ROWS)
-        .map((shower) => ({
-          headline: shower.name,
-          detail: `Peak ${formatDay(phoneDay(shower.peak), DATE)}, up to ${shower.zhr} an hour`,
-          countdown: countdownTo(shower, sky),
-        })),
-    };
-  },
+  MeteorShowers: (sky) => ({
+    rows: sky.events
+      .filter(({ type }) => type === 'meteor_shower')
+      .slice(0, LIST_ROWS)
+      .map((shower) => ({
+        headline: shower.name,
+        detail: `Peak ${formatDay(phoneDay(shower.peak), DATE)}, up to ${shower.zhr} an hour`,
+        countdown: countdownTo(shower, sky),
+      })),
+  }),
 
   UpcomingEvents: (sky) => ({
-    rows: sky.events
-      .filter(({ peak }) => peak > sky.now)
-      .slice(0, LIST_ROWS)
-      .map((event) => ({
-        headline: event.name,
-        detail: eventTime(event, sky.hour12, DATE),
-        countdown: countdownTo(event, sky),
-      })),
+    rows: sky.events.slice(0, LIST_ROWS).map((event) => ({
+      headline: event.name,
+      detail: eventTime(event, sky.hour12, DATE),
+      countdown: countdownTo(event, sky),
+    })),
   }),
 };
 
@@ -102,9 +95,10 @@ export const cardAt = (
   const title = TITLES[name];
   const date = phoneDay(now);
   const today = snapshot?.days.find(({ day }) => day === date);
-  return snapshot && today
-    ? { title, ...CONTENTS[name]({ ...snapshot, now, today }) }
-    : { title, rows: [OPEN_THE_APP] };
+  if (!snapshot || !today) return { title, rows: [OPEN_THE_APP] };
+  const since = eventsShownSince(now);
+  const events = snapshot.events.filter(({ peak }) => peak >= since);
+  return { title, ...CONTENTS[name]({ ...snapshot, events, today }) };
 };
 
 /** The card as a screen reader says it. */

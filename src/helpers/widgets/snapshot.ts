@@ -1,4 +1,4 @@
-import { eventsBetween } from '@/helpers/sky/events';
+import { eventsBetween, eventsShownSince } from '@/helpers/sky/events';
 import { lunarDetailsAt } from '@/helpers/sky/moon';
 import { addDays, DAY, phoneDay, phoneInstant } from '@/helpers/time/wallTime';
 import type { SkyEventType } from '@/types/sky';
@@ -6,10 +6,10 @@ import { SKY_EVENT_TYPES } from '@/types/sky';
 import type { Snapshot, SnapshotDay, SnapshotEvent } from '@/types/snapshot';
 
 const DAYS = 60;
-/** A lunar cycle further, so that the last day has a full and a new moon ahead. */
-const EVENT_DAYS = DAYS + 30;
-/** The second shower to come is never more than 130 days away. */
-const SHOWER_DAYS = DAYS + 130;
+/** Over a lunar cycle further, so that the last day has a full and a new moon ahead. */
+const EVENT_DAYS = DAYS + 40;
+/** The second shower to come is always less than 140 days away. */
+const SHOWER_DAYS = DAYS + 140;
 const DAYS_A_SLICE = 10;
 
 /** With one every fortnight, quarters would crowd out the rarer events. */
@@ -42,7 +42,7 @@ export const buildSnapshot = async (
     await pause();
     events.push(
       ...eventsFrom(
-        phoneInstant(today) + ahead * DAY,
+        eventsShownSince(now) + ahead * DAY,
         ahead < EVENT_DAYS ? LISTED_TYPES : ['meteor_shower'],
       ),
     );

@@ -1,4 +1,5 @@
-import { midnightAfter } from '@/helpers/time/wallTime';
+import { nightEnd } from '@/helpers/time/night';
+import { midnightAfter, phoneDay } from '@/helpers/time/wallTime';
 import type { Snapshot, WidgetCard, WidgetName } from '@/types/snapshot';
 
 import { cardAt } from './cards';
@@ -11,7 +12,7 @@ export const timelineOf = (
 ): { from: number; card: WidgetCard }[] => {
   const changes = [
     ...snapshot.days.map(({ day }) => midnightAfter(day)),
-    ...snapshot.events.map(({ peak }) => peak),
+    ...snapshot.events.map(({ peak }) => nightEnd(phoneDay(peak))),
   ]
     .filter((instant) => instant > now)
     .sort((a, b) => a - b);

@@ -12,13 +12,13 @@ export const Events = (): ReactElement => {
   const now = useNow();
   return (
     <ScrollScreen title="Events" onBack={goBack}>
-      <SkyAlertsSection />
       <Heading variant="small" tone="muted" className="-mb-2">
         The year ahead
       </Heading>
       {eventsOfYearAhead(now).map((event) => (
         <EventRow key={event.id} event={event} datePattern="ddd D MMM YYYY" />
       ))}
+      <SkyAlertsSection />
     </ScrollScreen>
   );
 };

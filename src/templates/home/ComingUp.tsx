@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Heading } from '@/components/Heading';
 import { nextEvents } from '@/helpers/sky/events';
+import { phoneDay } from '@/helpers/time/wallTime';
 import { EventRow } from '@/templates/sky/EventRow';
 
 interface ComingUpProps {
@@ -13,7 +14,7 @@ interface ComingUpProps {
 
 export const ComingUp = ({ now }: ComingUpProps): ReactElement => (
   <View className="gap-2">
-    <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3">
+    <View className="-my-2 flex-row flex-wrap items-center gap-x-4">
       <Heading>Coming up</Heading>
       <Button
         kind="link"
@@ -22,7 +23,12 @@ export const ComingUp = ({ now }: ComingUpProps): ReactElement => (
       />
     </View>
     {nextEvents(now).map((event) => (
-      <EventRow key={event.id} event={event} hasLinkBelow />
+      <EventRow
+        key={event.id}
+        event={event}
+        today={phoneDay(now)}
+        hasLinkBelow
+      />
     ))}
   </View>
 );

@@ -5,6 +5,9 @@ import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { Section } from '@/components/Section';
+import { ANNOUNCED_AT } from '@/helpers/reminders/plan';
+import { formatClock } from '@/helpers/time/format';
+import { useHour12 } from '@/hooks/usePreferences';
 import { usePreferencesStore } from '@/stores/preferences.store';
 import type { SkyEventType } from '@/types/sky';
 import { SKY_EVENT_TYPES } from '@/types/sky';
@@ -31,12 +34,13 @@ export const SkyAlertsSection = ({
   children,
 }: SkyAlertsSectionProps): ReactElement => {
   const chosen = usePreferencesStore(({ settings }) => settings.notifyTypes);
+  const clock = formatClock(ANNOUNCED_AT, useHour12());
   return (
     <Section title="Notifications">
       <AlertProblem />
       {children}
       <AppText variant="small" tone="muted" className="pt-1.5">
-        Sky events, at six on the evening before
+        {`Sky events, at ${clock} and at least three hours ahead`}
       </AppText>
       <ChipRow>
         {SKY_EVENT_TYPES.map((type) => (

@@ -3,7 +3,10 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { EventGlyph } from '@/components/sky/EventGlyph';
-import { eventNote, eventTime } from '@/helpers/sky/eventText';
+import { eventNote, eventWhen } from '@/helpers/sky/eventText';
+import { hasOtherClock } from '@/helpers/sky/location';
+import { zoneLabel } from '@/helpers/time/zones';
+import { usePhoneZone } from '@/hooks/usePhoneZone';
 import { useHour12, useLocation } from '@/hooks/usePreferences';
 import type { SkyEvent } from '@/types/sky';
 
@@ -12,6 +15,8 @@ import { WriteAbout } from './WriteAbout';
 interface EventRowProps {
   event: SkyEvent;
   datePattern?: string;
+  /** Given, the days next to it go by name. */
+  today?: string;
   /** Keeps the link clear of a button that floats at the right. */
   hasLinkBelow?: boolean;
 }
@@ -19,10 +24,15 @@ interface EventRowProps {
 export const EventRow = ({
   event,
   datePattern = 'ddd D MMM',
+  today,
   hasLinkBelow,
 }: EventRowProps): ReactElement => {
-  const time = eventTime(event, useHour12(), datePattern);
-  const note = eventNote(event, useLocation());
+  const location = useLocation();
+  const zone = usePhoneZone();
+  const when = eventWhen(event, useHour12(), datePattern, today);
+  // Rise and set times nearby are on the Location's clock.
+  const needsZone = location && hasOtherClock(location, zone, event.peak);
+  const note = eventNote(event, location);
   return (
     <View role="group" aria-label={event.name} className="flex-row gap-3">
       <View className="pt-2.5">
@@ -33,7 +43,7 @@ export const EventRow = ({
           <View className="shrink">
             <AppText>{event.name}</AppText>
             <AppText variant="caption" tone="muted">
-              {event.type === 'meteor_shower' ? `Peak ${time}` : time}
+              {needsZone ? `${when}, ${zoneLabel(zone)} time` : when}
             </AppText>
           </View>
           {!hasLinkBelow && <WriteAbout id={event.id} />}

@@ -5,11 +5,13 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Row';
 import { Timeline } from '@/components/sky/Timeline';
+import { hasOtherClock } from '@/helpers/sky/location';
 import { skyDayAt } from '@/helpers/sky/riseSet';
 import { formatDay } from '@/helpers/time/format';
-import { dayOf, phoneTime } from '@/helpers/time/wallTime';
-import { zoneLabel, zoneTime } from '@/helpers/time/zones';
+import { dayOf } from '@/helpers/time/wallTime';
+import { isKnownZone, zoneLabel, zoneTime } from '@/helpers/time/zones';
 import { useNow } from '@/hooks/useNow';
+import { usePhoneZone } from '@/hooks/usePhoneZone';
 import { useLocation } from '@/hooks/usePreferences';
 import { LocationSheet } from '@/templates/settings/LocationSheet';
 import type { Location } from '@/types/preferences';
@@ -25,29 +27,31 @@ interface TimesProps extends RiseAndSetProps {
 
 const Times = ({ location, ...props }: TimesProps): ReactElement => {
   const now = useNow();
+  const phoneZone = usePhoneZone();
   const { tz } = location;
   const day = props.day ?? dayOf(zoneTime(now, tz));
   const skyDay = useMemo(() => skyDayAt(location, day), [location, day]);
-  const isElsewhere = [skyDay.start, skyDay.end].some(
-    (instant) => zoneTime(instant, tz) !== phoneTime(instant),
+  const isElsewhere = [skyDay.start, skyDay.end].some((instant) =>
+    hasOtherClock(location, phoneZone, instant),
   );
   return (
     <View className="gap-1.5 py-2">
-      <Timeline skyDay={skyDay} tz={tz} now={now} />
       {isElsewhere && (
         <AppText variant="caption" tone="muted">
-          {`${formatDay(day, 'ddd D MMM')}, in ${zoneLabel(tz)} time`}
+          {`Rise and set on ${formatDay(day, 'ddd D MMM')}, in ${zoneLabel(tz)} time`}
         </AppText>
       )}
+      <Timeline skyDay={skyDay} tz={tz} now={now} />
     </View>
   );
 };
 
 export const RiseAndSet = ({ day }: RiseAndSetProps): ReactElement => {
-  const location = useLocation();
+  const stored = useLocation();
   const [isChoosing, setChoosing] = useState(false);
   // The zone data and the searches wait until the rest of the screen is drawn.
   const isDue = useDeferredValue(true, false);
+  const location = stored && (!isDue || isKnownZone(stored.tz)) ? stored : null;
   return (
     <View className="rounded-lg border border-line px-4 py-1">
       {location && (
