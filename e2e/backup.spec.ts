@@ -3,6 +3,7 @@ import {
   button,
   download,
   expect,
+  expectAccessible,
   openApp,
   readStored,
   restoreFrom,
@@ -70,4 +71,23 @@ test('a backup too large for the browser’s storage leaves the old journal whol
 
   await expect(page.getByText(/Your journal is as it was/)).toBeVisible();
   expect(await storedEntries(page)).toEqual(entries);
+});
+
+test('a second tab says that the journal is open elsewhere, and opens it once the first has closed', async ({
+  page,
+  context,
+}) => {
+  await openApp(page, { url: '/editor' });
+  await page.getByLabel('Entry text').fill('From the first tab.');
+  const second = await context.newPage();
+  await second.goto('/journal');
+  await expect(
+    second.getByText('Your journal is open elsewhere'),
+  ).toBeVisible();
+  await expectAccessible(second, 'open elsewhere');
+
+  await button(page, 'Save').click();
+  await expect(page.getByText('Entry saved')).toBeVisible();
+  await page.close();
+  await expect(second.getByText('From the first tab.').first()).toBeVisible();
 });

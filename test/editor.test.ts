@@ -205,7 +205,7 @@ test('a fault in Save keeps its cause, without the entry’s text, and does not 
   await press('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(
-    'The entry could not be saved. Your words are still here: try again.',
+    'The entry could not be saved. Your words are still here. Try again.',
   );
   expect(log).toEqual([
     expect.stringMatching(

@@ -10,6 +10,7 @@ import { useJournalStore } from '@/stores/journal.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
 import { useSubscriptionStore } from '@/stores/subscription.store';
 
+import { removeExpired } from './deleted.actions';
 import { retryUnwritten } from './drafts.actions';
 import { indexJournal } from './indexing.actions';
 import { loadJournal } from './journal.actions';
@@ -36,6 +37,7 @@ export const startBackgroundTasks = (): (() => void) => {
     ignoreStrayClicks(),
     watchAppState((appState) => {
       void retryUnwritten();
+      void removeExpired();
       if (appState === 'active') refreshExternalState();
     }),
     useJournalStore.subscribe(({ entries, status }, before) => {

@@ -6,25 +6,37 @@ import {
   writeDraft,
 } from '@/services/drafts.service';
 import { logAndReturn, logError } from '@/services/log.service';
+import { unreadablePart, watchForStall } from '@/services/storage.service';
 import { useDraftsStore } from '@/stores/drafts.store';
 import type { Draft } from '@/types/entry';
 import type { UnreadablePart } from '@/types/storage';
 
+const { getState, setState } = useDraftsStore;
+
+export const findDraft = (id: string): Draft | undefined =>
+  getState().drafts.find((draft) => draft.id === id);
+
+export const isDraftStored = (id: string): boolean =>
+  !getState().unwritten.includes(id);
+
 export const loadDrafts = async (): Promise<void> => {
-  useDraftsStore.setState({ status: 'loading' });
+  const fail = (error: unknown): void => {
+    logError('drafts.load', error);
+    setState({ status: 'failed' });
+  };
+  setState({ status: 'loading' });
   try {
-    const stored = await readDrafts();
-    useDraftsStore.setState(({ drafts, unwritten }) => ({
+    const stored = await watchForStall(readDrafts(), fail);
+    setState(({ drafts }) => ({
       status: 'ready',
       unreadable: stored.unreadable,
       drafts: [
-        ...drafts.filter(({ id }) => unwritten.includes(id)),
-        ...stored.drafts.filter(({ id }) => !unwritten.includes(id)),
+        ...drafts.filter(({ id }) => !isDraftStored(id)),
+        ...stored.drafts.filter(({ id }) => isDraftStored(id)),
       ],
     }));
   } catch (error) {
-    logError('drafts.loadDrafts', error);
-    useDraftsStore.setState({ status: 'failed' });
+    fail(error);
   }
 };
 
@@ -32,60 +44,57 @@ export const loadDrafts = async (): Promise<void> => {
 export const makeRoomForDraft = async (id: string): Promise<boolean> => {
   const key = draftKey(id);
   const obstacle = (): UnreadablePart | undefined => {
-    const { status, unreadable } = useDraftsStore.getState();
+    const { status, unreadable } = getState();
     return status === 'failed'
-      ? { key, text: null }
+      ? unreadablePart(key, null)
       : unreadable.find((part) => part.key === key);
   };
   const part = obstacle();
   if (!part) return true;
-  if (part.text !== null)
-    await setAside(key, part.text).catch(
-      logAndReturn('drafts.makeRoomForDraft'),
-    );
+  if (part.text !== null && !part.isNewer)
+    await setAside(key, part.text).catch(logAndReturn('drafts.setAside'));
   await loadDrafts();
   return !obstacle();
 };
 
-const markWritten = (id: string, written: boolean): void =>
-  useDraftsStore.setState(({ unwritten }) => ({
-    unwritten: [
-      ...unwritten.filter((other) => other !== id),
-      ...(written ? [] : [id]),
-    ],
-  }));
+const without = (ids: string[], id: string): string[] =>
+  ids.filter((other) => other !== id);
 
-/** Says whether the draft reached storage. It is held in memory either way. */
-export const persistDraft = async (draft: Draft): Promise<boolean> => {
-  useDraftsStore.setState(({ drafts }) => ({
-    drafts: [draft, ...drafts.filter(({ id }) => id !== draft.id)],
+/** Rejects unless the draft reached storage. It is held in memory either way. */
+export const persistDraft = async (draft: Draft): Promise<void> => {
+  const { id } = draft;
+  setState(({ drafts, unwritten }) => ({
+    drafts: [draft, ...drafts.filter((other) => other.id !== id)],
+    unwritten: [id, ...without(unwritten, id)],
   }));
-  const written = await writeDraft(draft).then(
-    () => true,
-    logAndReturn('drafts.write', false),
-  );
-  markWritten(draft.id, written);
-  return written;
+  await writeDraft(draft);
+  if (findDraft(id) === draft)
+    setState(({ unwritten }) => ({ unwritten: without(unwritten, id) }));
 };
 
 /** Tries again to store the drafts that are only in memory. */
 export const retryUnwritten = async (): Promise<void> => {
-  const { drafts, unwritten } = useDraftsStore.getState();
   await Promise.all(
-    drafts.filter(({ id }) => unwritten.includes(id)).map(persistDraft),
+    getState()
+      .drafts.filter(({ id }) => !isDraftStored(id))
+      .map((draft) => persistDraft(draft).catch(logAndReturn('drafts.write'))),
   );
 };
 
-/** Rejects when the draft could not be removed. One that is kept again meanwhile stays. */
-export const deleteDraft = async (id: string): Promise<void> => {
-  const dropped = useDraftsStore
-    .getState()
-    .drafts.find((draft) => draft.id === id);
-  await removeDraft(id);
-  useDraftsStore.setState(({ drafts }) => ({
-    drafts: drafts.filter(
-      (draft) => draft.id !== id || draft.updatedAt !== dropped?.updatedAt,
-    ),
+/** Removes this version of a draft, and never a later one. Rejects when it could not be removed. */
+export const deleteDraft = async ({ id, updatedAt }: Draft): Promise<void> => {
+  const isCurrent = (): boolean => findDraft(id)?.updatedAt === updatedAt;
+  if (!isCurrent()) return;
+  // A removal that rejects may still have landed.
+  await removeDraft(id).catch((error) => {
+    setState(({ unwritten }) => ({
+      unwritten: [id, ...without(unwritten, id)],
+    }));
+    throw error;
+  });
+  if (!isCurrent()) return;
+  setState(({ drafts, unwritten }) => ({
+    drafts: drafts.filter((draft) => draft.id !== id),
+    unwritten: without(unwritten, id),
   }));
-  markWritten(id, true);
 };

@@ -4,6 +4,7 @@ import {
   readPreferences,
   writePreferences,
 } from '@/services/preferences.service';
+import { unlessStalled } from '@/services/storage.service';
 import { usePreferencesStore } from '@/stores/preferences.store';
 import type { Preferences, Profile, Settings } from '@/types/preferences';
 
@@ -13,12 +14,18 @@ export const loadPreferences = async (): Promise<void> => {
   usePreferencesStore.setState(await readPreferences());
 };
 
+/** Rejects when the change could not be stored. */
+export const storePreferences = async (
+  change: (current: Preferences) => Partial<Preferences>,
+): Promise<void> =>
+  usePreferencesStore.setState(await writePreferences(change));
+
 /** Says whether the change was stored. If not, the person is told and nothing changes. */
 export const changePreferences = async (
   change: (current: Preferences) => Partial<Preferences>,
 ): Promise<boolean> => {
   try {
-    usePreferencesStore.setState(await writePreferences(change));
+    await unlessStalled(storePreferences(change));
     return true;
   } catch (error) {
     logError('preferences.changePreferences', error);

@@ -1,12 +1,14 @@
 import type { StoreApi } from 'zustand';
 
-import { resetEditor } from '@/actions/editor/session.actions';
+import { resetEditor } from '@/actions/editor/close.actions';
 import { edition } from '@/services/edition';
 import { removeExportedFiles } from '@/services/files.service';
-import { logError } from '@/services/log.service';
+import { logAndReturn, logError } from '@/services/log.service';
 import { erasePin } from '@/services/pin.service';
-import { eraseStorage } from '@/services/storage.service';
+import { drainQueues } from '@/services/scheduler.service';
+import { eraseStorage, unlessStalled } from '@/services/storage.service';
 import { useAnswersStore } from '@/stores/answers.store';
+import { useDeletedStore } from '@/stores/deleted.store';
 import { useDraftsStore } from '@/stores/drafts.store';
 import { useJournalStore } from '@/stores/journal.store';
 import { useLockStore } from '@/stores/lock.store';
@@ -34,16 +36,21 @@ export const resetApp = async (): Promise<boolean> => {
   clear(usePreferencesStore);
   try {
     await removeExportedFiles();
-    await eraseStorage();
+    await unlessStalled(drainQueues());
+    await unlessStalled(eraseStorage());
     await edition.notifier.cancelAll();
     await erasePin();
   } catch (error) {
     logError('reset.resetApp', error);
     // What is left is still behind the PIN, and opens if it is remembered.
-    await Promise.allSettled([loadPreferences(), loadJournal()]);
+    await unlessStalled(
+      Promise.allSettled([loadPreferences(), loadJournal()]),
+    ).catch(logAndReturn('reset.reload'));
     return false;
   }
   clear(useJournalStore);
+  clear(useDraftsStore);
+  clear(useDeletedStore);
   clear(useSearchStore);
   clear(useAnswersStore);
   clear(useTransferStore);

@@ -1,10 +1,7 @@
 import { Refusal } from '@/helpers/backup/refusal';
 import { yieldToUi } from '@/services/scheduler.service';
-import { useDraftsStore } from '@/stores/drafts.store';
-import { useJournalStore } from '@/stores/journal.store';
 import type { Transfer } from '@/stores/transfer.store';
 import { useTransferStore } from '@/stores/transfer.store';
-import { hasLoaded, waitFor } from '@/stores/waitFor';
 import type { OnProgress } from '@/types/files';
 
 export const showTransfer = (transfer: Transfer): void =>
@@ -36,10 +33,7 @@ export const withProgress = async (
   onProgress(0);
   try {
     await yieldToUi();
-    await Promise.all([
-      waitFor(useJournalStore, hasLoaded),
-      waitFor(useDraftsStore, hasLoaded),
-    ]);
+
     await task(onProgress);
   } finally {
     if (isTransferring()) dismissTransfer();

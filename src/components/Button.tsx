@@ -1,4 +1,7 @@
 import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { colors } from '@/theme/colors';
 
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -19,6 +22,8 @@ export interface ButtonProps {
   kind?: keyof typeof KINDS;
   icon?: IconName;
   disabled?: boolean;
+  /** Shows that its work is under way, and takes no press meanwhile. */
+  isBusy?: boolean;
   className?: string;
 }
 
@@ -28,16 +33,21 @@ export const Button = ({
   kind = 'primary',
   icon,
   disabled,
+  isBusy,
   className = '',
 }: ButtonProps): ReactElement => {
   const { surface, tone } = KINDS[kind];
   return (
     <Touch
       aria-label={label}
-      disabled={disabled}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
       onPress={onPress}
       className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-lg py-2 ${surface} ${className}`}
     >
+      {isBusy && (
+        <ActivityIndicator aria-hidden size="small" color={colors[tone]} />
+      )}
       {icon && <Icon name={icon} size={20} tone={tone} />}
       <AppText variant="action" tone={tone} className="shrink text-center">
         {label}

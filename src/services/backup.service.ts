@@ -1,8 +1,10 @@
 import type { Exported, Format } from '@/helpers/backup/format';
 import type { BackupRow } from '@/helpers/backup/read';
 import {
+  checkOpening,
   checkRow,
   readBackupFile,
+  readEdit,
   readEmotion,
   readEntry,
   withTrueMoon,
@@ -16,8 +18,12 @@ import type { OnProgress, ReadableFile, WriteText } from '@/types/files';
 import { logError } from './log.service';
 import { inSlices, yieldToUi } from './scheduler.service';
 
-export interface Backup extends Omit<BackupFile, 'entries' | 'emotions'> {
+export interface Backup extends Omit<
+  BackupFile,
+  'entries' | 'emotions' | 'edits'
+> {
   entries: Entry[];
+  /** Unfinished new entries and unsaved edits. */
   drafts: Draft[];
 }
 
@@ -37,6 +43,11 @@ const readText = async ({ size, read }: ReadableFile): Promise<string> => {
         'The file is not UTF-8 text. If it is a backup, save it again as UTF-8.',
       );
     }
+    // White space at the start is dropped, so the first part is the one that opens the file.
+    if (parts.length === 1) {
+      if (parts[0].trim()) checkOpening(parts[0]);
+      else parts.pop();
+    }
     await yieldToUi();
   }
   return parts.join('');
@@ -48,7 +59,9 @@ export const readBackup = async (
   onProgress?: OnProgress,
 ): Promise<Backup> => {
   checkSize(file.size);
-  const { entries, emotions, ...rest } = readBackupFile(await readText(file));
+  const { entries, emotions, edits, ...rest } = readBackupFile(
+    await readText(file),
+  );
   await yieldToUi();
   const rows = new Map<string, BackupRow>();
   await inSlices(entries, (raw, index) => readEntry(rows, raw, index));
@@ -64,6 +77,9 @@ export const readBackup = async (
         ? backup.drafts.push(draftOf(entry, false))
         : backup.entries.push(withTrueMoon(entry)),
     { onProgress },
+  );
+  await inSlices(edits, (raw, index) =>
+    backup.drafts.push(readEdit(rows, raw, index)),
   );
   return backup;
 };

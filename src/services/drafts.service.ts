@@ -8,6 +8,7 @@ import {
   listKeys,
   readValue,
   removeKeys,
+  unreadablePart,
   writeText,
   writeValue,
 } from './storage.service';
@@ -30,8 +31,7 @@ export const readDrafts = (): Promise<StoredDrafts> =>
         logAndReturn('drafts.readDrafts', null),
       );
       if (stored?.state === 'sound') found.drafts.push(stored.value);
-      else if (stored?.state !== 'missing')
-        found.unreadable.push({ key, text: stored?.text ?? null });
+      else found.unreadable.push(unreadablePart(key, stored));
     };
     await Promise.all((await listKeys(PREFIX)).map(collect));
     return found;
@@ -51,3 +51,15 @@ export const setAside = (key: string, text: string): Promise<void> =>
 
 export const removeDraft = (id: string): Promise<void> =>
   enqueue(QUEUE, () => removeKeys([draftKey(id)]));
+
+/** Removes damaged drafts, if each is still the text that was given. */
+export const removeDamagedDrafts = (
+  parts: readonly UnreadablePart[],
+): Promise<void> =>
+  enqueue(QUEUE, async () => {
+    for (const { key, text } of parts) {
+      const stored = await readValue(key, draftSchema);
+      if (stored.state === 'damaged' && stored.text === text)
+        await removeKeys([key]);
+    }
+  });

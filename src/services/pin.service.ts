@@ -3,6 +3,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { getRandomBytes } from 'expo-crypto';
 
+import { NewerVersionError } from '@/helpers/errors';
 import type { PinRecord } from '@/types/lock';
 import { pinRecordSchema } from '@/types/lock';
 
@@ -20,6 +21,12 @@ import {
 /** Says only that a PIN is set. It is written before the record and removed after it. */
 const MARK_KEY = 'earthshine:lock';
 
+/** Names the record's kind, for its version. */
+const RECORD_KEY = 'earthshine.pin';
+
+/** The hash yields through a timer, which waits a frame on Android. */
+const MS_BETWEEN_YIELDS = 100;
+
 /** About half a second without a JIT. */
 const ITERATIONS = 6000;
 
@@ -28,7 +35,12 @@ const hashOf = async (
   salt: string,
   iterations: number,
 ): Promise<string> =>
-  bytesToHex(await pbkdf2Async(sha256, pin, salt, { c: iterations }));
+  bytesToHex(
+    await pbkdf2Async(sha256, pin, salt, {
+      c: iterations,
+      asyncTick: MS_BETWEEN_YIELDS,
+    }),
+  );
 
 export const isRightPin = async (
   pin: string,
@@ -42,12 +54,13 @@ export const readPin = async (): Promise<StoredPin> => {
   const [keys, stored] = await Promise.all([
     listKeys('earthshine:'),
     readSecret().then(
-      (text) => decodeValue(text, pinRecordSchema),
+      (text) => decodeValue(RECORD_KEY, text, pinRecordSchema),
       logAndReturn('pin.readPin', null),
     ),
   ]);
   if (stored?.state !== 'sound') {
     if (!keys.includes(MARK_KEY)) return null;
+    if (stored?.state === 'newer') throw new NewerVersionError();
     return stored?.state === 'missing' ? 'lost' : 'unreadable';
   }
   if (keys.some((key) => key !== SNAPSHOT_KEY)) return stored.value;
@@ -57,7 +70,7 @@ export const readPin = async (): Promise<StoredPin> => {
 };
 
 export const writePinRecord = (record: PinRecord): Promise<void> =>
-  writeSecret(encodeValue(record));
+  writeSecret(encodeValue(RECORD_KEY, record));
 
 export const createPin = async (
   pin: string,

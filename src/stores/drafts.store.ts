@@ -6,7 +6,7 @@ import type { LoadStatus, UnreadablePart } from '@/types/storage';
 interface DraftsStore {
   status: LoadStatus;
   drafts: Draft[];
-  /** Ids of drafts that are only in memory, because their last write failed. */
+  /** Ids of drafts that are only in memory, because their last write has not landed. */
   unwritten: string[];
   unreadable: UnreadablePart[];
 }

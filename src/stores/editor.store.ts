@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { EditorStatus } from '@/helpers/editor/status';
 import type { EntryProblem } from '@/helpers/journal/rules';
-import type { Draft, Writing } from '@/types/entry';
+import type { Draft } from '@/types/entry';
 import type { Carriable } from '@/types/inspiration';
 
 export interface Resumption {
@@ -19,10 +19,12 @@ export interface EditorStore {
   /** Null until it has opened. */
   draft: Draft | null;
   /** What the Editor holds while untouched, when there is no need to keep a draft. */
-  origin: Writing | null;
-  /** Set when Write picked up an unfinished entry. */
+  origin: Draft | null;
+  /** Set when Write or Edit picked up a draft, until the writer types. */
   resumption: Resumption | null;
   draftStatus: DraftStatus;
+  /** What to do about a draft that could not be stored. */
+  advice: string;
   problem: EntryProblem | null;
   /** What is wrong with the date being typed. The draft holds the last sound one. */
   dateProblem: string | null;
@@ -38,6 +40,7 @@ export const useEditorStore = create<EditorStore>(() => ({
   origin: null,
   resumption: null,
   draftStatus: 'none',
+  advice: '',
   problem: null,
   dateProblem: null,
   isInspirationOpen: false,

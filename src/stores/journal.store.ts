@@ -8,10 +8,13 @@ interface JournalStore {
   /** Saved entries, newest first. The list grows while the journal loads. */
   entries: Entry[];
   unreadable: UnreadablePart[];
+  /** The pages that the last read knew of. */
+  pageKeys: string[];
 }
 
 export const useJournalStore = create<JournalStore>(() => ({
   status: 'loading',
   entries: [],
   unreadable: [],
+  pageKeys: [],
 }));

@@ -2,8 +2,11 @@ import { create } from 'zustand';
 
 import type { LoadStatus } from '@/types/storage';
 
+/** `outdated`: a newer version stored the settings. `elsewhere`: another tab has the journal. */
+export type LaunchStatus = LoadStatus | 'outdated' | 'elsewhere';
+
 interface LaunchStore {
-  status: LoadStatus;
+  status: LaunchStatus;
 }
 
 export const useLaunchStore = create<LaunchStore>(() => ({

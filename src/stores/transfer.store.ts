@@ -14,6 +14,8 @@ export type Transfer =
   | { step: 'incomplete'; kind: ExportKind }
   /** A backup went to the share sheet, and the person has yet to say whether they kept it. */
   | { step: 'shared'; madeAt: string }
+  /** Storage has fallen silent. */
+  | { step: 'stalled'; message: string; onRetry: () => void }
   /** It ended with more to say than a toast can. */
   | { step: 'report'; title: string; message: string };
 

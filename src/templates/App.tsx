@@ -17,7 +17,7 @@ import { usePreferencesStore } from '@/stores/preferences.store';
 import { colors } from '@/theme/colors';
 
 import { AppStack } from './AppStack';
-import { ErrorScreen } from './ErrorScreen';
+import { LaunchProblem } from './LaunchProblem';
 import { LockGate } from './lock/LockGate';
 
 void SplashScreen.preventAutoHideAsync();
@@ -46,12 +46,7 @@ export const App = (): ReactElement => {
       <KeyboardProvider>
         <ThemeProvider value={THEME}>
           <SouthernSky value={isTurned}>
-            {status === 'failed' && (
-              <ErrorScreen
-                title="Your settings could not be read"
-                onRetry={launch}
-              />
-            )}
+            <LaunchProblem />
             {status === 'ready' && (
               <LockGate>
                 <AppStack />

@@ -48,6 +48,7 @@ export const AppStack = (): ReactElement => {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="editor" options={EDITOR} />
         <Stack.Screen name="entry/[id]" options={SHEET} />
+        <Stack.Screen name="deleted" />
         <Stack.Screen name="events" />
         <Stack.Screen name="guide" />
       </Stack.Protected>

@@ -9,22 +9,21 @@ import { EmptyState } from '@/components/EmptyState';
 
 interface ErrorScreenProps {
   title: string;
-  onRetry: () => void;
+  message?: string;
+  onRetry?: () => void;
   children?: ReactNode;
 }
 
 export const ErrorScreen = ({
   title,
+  message = 'Your entries and drafts are untouched. Try again, or close Earthshine and open it again.',
   onRetry,
   children,
 }: ErrorScreenProps): ReactElement => (
   <View className="flex-1 bg-page">
     <Column>
-      <EmptyState
-        title={title}
-        message="Your entries and drafts are untouched. Try again, or close Earthshine and open it again."
-      >
-        <Button label="Try again" onPress={onRetry} />
+      <EmptyState title={title} message={message}>
+        {onRetry && <Button label="Try again" onPress={onRetry} />}
         {children}
       </EmptyState>
     </Column>

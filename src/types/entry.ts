@@ -65,9 +65,48 @@ const placeSchema = z.object({
 /** Where the writer is in the Editor. */
 export type Place = z.infer<typeof placeSchema>;
 
-export const draftSchema = writingSchema.extend({
+const stepSchema = z.object({
+  field: placeSchema.shape.focus,
+  start: z.int(),
+  end: z.int(),
+  inserted: z.string(),
+  /** What the step restores, and what its opposite does. */
+  selection: selectionSchema,
+  oppositeSelection: selectionSchema,
+  promptId: z.string().nullable(),
+});
+/** One Undo or Redo: it replaces a stretch of a field. */
+export type HistoryStep = z.infer<typeof stepSchema>;
+
+/** The next step to take is the last of each. */
+const historySchema = z.object({
+  undo: z.array(stepSchema),
+  redo: z.array(stepSchema),
+});
+export type UndoHistory = z.infer<typeof historySchema>;
+export const NO_HISTORY: UndoHistory = { undo: [], redo: [] };
+
+const copySchema = writingSchema.extend({
   /** True beside a saved entry, false for a new one. */
   isEdit: z.boolean(),
+  /** The `updatedAt` of each entry that it may replace: the one it began from, and any that its own Save wrote. */
+  baseVersions: z.array(timestamp),
+});
+/** A draft without what only the Editor needs. */
+export type Copy = z.infer<typeof copySchema>;
+
+export const deletedSchema = copySchema.extend({
+  /** True for a deleted entry, false for a discarded draft. */
+  wasSaved: z.boolean(),
+});
+export type Deleted = z.infer<typeof deletedSchema> & {
+  key: string;
+  /** Milliseconds since 1970. */
+  expiresAt: number;
+};
+
+export const draftSchema = copySchema.extend({
   place: placeSchema,
+  history: historySchema.catch(NO_HISTORY),
 });
 export type Draft = z.infer<typeof draftSchema>;

@@ -33,6 +33,8 @@ export const preferencesSchema = z.object({
   profile: profileSchema,
   settings: settingsSchema,
   lastBackupAt: z.iso.datetime().nullable(),
+  /** The time that the daily reminder takes when it is turned on again. */
+  lastReminderTime: settingsSchema.shape.reminderTime,
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
@@ -45,4 +47,5 @@ export const DEFAULT_PREFERENCES: Preferences = {
   },
   settings: { reminderTime: null, notifyTypes: [], location: null },
   lastBackupAt: null,
+  lastReminderTime: null,
 };

@@ -5,4 +5,6 @@ export interface UnreadablePart {
   key: string;
   /** The damaged text, or null when the read itself failed. */
   text: string | null;
+  /** A newer version of the app stored it, so it is not damage. */
+  isNewer: boolean;
 }

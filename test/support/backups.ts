@@ -15,6 +15,7 @@ export const exportText = (
         ...drafts.map((draft) => ({
           entry: stampWithMoon(draft),
           isDraft: true,
+          isEdit: draft.isEdit,
         })),
       ],
       preferences: {

@@ -33,8 +33,13 @@ export const anEntry = ({ entryAt = TONIGHT, ...fields } = {}) => {
   });
 };
 
-export const aDraft = ({ place = {}, isEdit = false, ...fields } = {}) => {
-  const draft = draftOf(anEntry(fields), isEdit);
+export const aDraft = ({
+  place = {},
+  isEdit = false,
+  baseVersions = [],
+  ...fields
+} = {}) => {
+  const draft = draftOf(anEntry(fields), isEdit, baseVersions);
   return { ...draft, place: { ...draft.place, ...place } };
 };
 

@@ -1,8 +1,14 @@
-import { deleteDraft, persistDraft } from '@/actions/drafts.actions';
+import {
+  deleteDraft,
+  findDraft,
+  isDraftStored,
+  persistDraft,
+} from '@/actions/drafts.actions';
+import { adviceFor } from '@/helpers/errors';
 import { isWorthKeeping } from '@/helpers/journal/drafts';
-import { logAndReturn } from '@/services/log.service';
-import { useDraftsStore } from '@/stores/drafts.store';
-import type { DraftStatus } from '@/stores/editor.store';
+import { logAndReturn, logError } from '@/services/log.service';
+import { watchForStall } from '@/services/storage.service';
+import type { DraftStatus, EditorStore } from '@/stores/editor.store';
 import { useEditorStore } from '@/stores/editor.store';
 import type { Draft, Writing } from '@/types/entry';
 
@@ -22,31 +28,51 @@ const store = async (
   draft: Draft,
   origin: Writing | null,
 ): Promise<DraftStatus> => {
-  const { drafts, unwritten } = useDraftsStore.getState();
-  const held = drafts.find(({ id }) => id === draft.id);
-  if (held === draft && !unwritten.includes(draft.id)) return 'stored';
-  if (isWorthKeeping(draft, origin))
-    return (await persistDraft(draft)) ? 'stored' : 'failed';
+  const held = findDraft(draft.id);
+  if (held === draft && isDraftStored(draft.id)) return 'stored';
+  if (isWorthKeeping(draft, origin)) {
+    await persistDraft(draft);
+    return 'stored';
+  }
   // A draft that will not go stays in the Journal, where it can be discarded.
-  if (held) await deleteDraft(draft.id).catch(logAndReturn('drafts.delete'));
+  if (held) await deleteDraft(held).catch(logAndReturn('drafts.delete'));
   return 'none';
 };
 
-/** Writes the open draft at once, and says what became of it. */
-export const flushDraft = async (): Promise<DraftStatus> => {
-  stopAutosave();
-  const { draft, origin, status } = useEditorStore.getState();
-  if (!draft || status === 'submitting') return 'none';
-  const draftStatus = await store(draft, origin);
+type FlushResult = Pick<EditorStore, 'draftStatus' | 'advice'>;
+
+/** Shows what became of a write, if its draft is still open. */
+const showResult = (
+  draft: Draft,
+  draftStatus: DraftStatus,
+  advice = '',
+): FlushResult => {
   const open = useEditorStore.getState().draft;
-  const isLatest = open?.updatedAt === draft.updatedAt;
   if (open?.id === draft.id) {
+    const isOutdated =
+      open.updatedAt !== draft.updatedAt && draftStatus !== 'failed';
     useEditorStore.setState({
-      draftStatus:
-        isLatest || draftStatus === 'failed' ? draftStatus : 'pending',
+      draftStatus: isOutdated ? 'pending' : draftStatus,
+      advice,
     });
   }
-  return draftStatus;
+  return { draftStatus, advice };
+};
+
+/** Writes the open draft at once, and says what became of it. A stalled write shows as failed until it lands. */
+export const flushDraft = async (): Promise<FlushResult> => {
+  stopAutosave();
+  const { draft, origin, status } = useEditorStore.getState();
+  if (!draft || status === 'submitting')
+    return { draftStatus: 'none', advice: '' };
+  const fail = (error: unknown): FlushResult => {
+    logError('drafts.write', error);
+    return showResult(draft, 'failed', adviceFor(error));
+  };
+  return watchForStall(store(draft, origin), fail).then(
+    (result) => showResult(draft, result),
+    fail,
+  );
 };
 
 export const scheduleAutosave = (): void => {

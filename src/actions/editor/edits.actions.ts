@@ -1,6 +1,6 @@
 import { showToast, withdrawUndo } from '@/actions/toast.actions';
 import { carryInto, withoutCarry } from '@/helpers/inspiration/carry';
-import { movedEntryAt } from '@/helpers/journal/drafts';
+import { movedEntryAt, nextVersion } from '@/helpers/journal/drafts';
 import type { TextField } from '@/helpers/journal/rules';
 import { carryProblem, DATE_RULE } from '@/helpers/journal/rules';
 import { capitalise } from '@/helpers/text/words';
@@ -18,7 +18,11 @@ const editDraft = (change: (draft: Draft) => Partial<Draft>): void => {
   const { draft, draftStatus } = getState();
   if (!draft) return;
   setState({
-    draft: { ...draft, ...change(draft), updatedAt: new Date().toISOString() },
+    draft: {
+      ...draft,
+      ...change(draft),
+      updatedAt: nextVersion(draft, Date.now()),
+    },
     draftStatus: draftStatus === 'failed' ? draftStatus : 'pending',
     problem: null,
   });

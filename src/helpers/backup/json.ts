@@ -22,7 +22,9 @@ const listOf = <Row>(
 
 const entryValue = (row: BackupRow, index: number): object => {
   checkRow(row, index);
-  return { ...row.entry, emotions: undefined, draft: row.isDraft };
+  return row.isEdit
+    ? row.entry
+    : { ...row.entry, emotions: undefined, draft: row.isDraft };
 };
 
 export const JSON_FORMAT: Format = {
@@ -40,13 +42,16 @@ export const JSON_FORMAT: Format = {
       member('profile', preferences.profile),
       member('settings', preferences.settings),
     ];
-    const emotions = rows.flatMap(({ entry }) =>
+    const entries = rows.filter(({ isEdit }) => !isEdit);
+    const edits = rows.filter(({ isEdit }) => isEdit);
+    const emotions = entries.flatMap(({ entry }) =>
       entry.emotions.map((emotion) => ({ entryId: entry.id, ...emotion })),
     );
     return [
       () => `{\n${head.join(',\n')},\n`,
-      ...listOf('entries', rows, entryValue),
+      ...listOf('entries', entries, entryValue),
       ...listOf('emotions', emotions, (emotion) => emotion),
+      ...(edits.length ? listOf('edits', edits, entryValue) : []),
       () => `${foot.join(',\n')}\n}\n`,
     ];
   },

@@ -1,14 +1,16 @@
 import type { ZodType } from 'zod';
 
+import { draftOf } from '@/helpers/journal/drafts';
 import { stampWithMoon } from '@/helpers/journal/entries';
 import { entryProblem, MAX_EMOTIONS } from '@/helpers/journal/rules';
 import { shorten } from '@/helpers/text/cut';
-import type { Entry, EntryEmotion } from '@/types/entry';
+import type { Draft, Entry, EntryEmotion } from '@/types/entry';
 
 import { Refusal } from './refusal';
 import type { BackupFile } from './schema';
 import {
   BACKUP_VERSION,
+  backupEditSchema,
   backupEmotionSchema,
   backupEntrySchema,
   backupSchema,
@@ -17,16 +19,18 @@ import {
 export interface BackupRow {
   entry: Entry;
   isDraft: boolean;
+  /** A draft that holds unsaved changes to the entry of its id. */
+  isEdit?: boolean;
 }
 
 const fieldOf = (row: unknown, field: string): unknown => Object(row)[field];
 
 /** `Entry 3 (“Halfway”)` */
-const entryName = (row: unknown, index: number): string => {
+const entryName = (row: unknown, index: number, isEdit = false): string => {
   const label = [fieldOf(row, 'title'), fieldOf(row, 'id')].find(
     (value): value is string => typeof value === 'string' && value !== '',
   );
-  return `Entry ${index + 1}${label ? ` (“${shorten(label, 40)}”)` : ''}`;
+  return `${isEdit ? 'Unsaved edit' : 'Entry'} ${index + 1}${label ? ` (“${shorten(label, 40)}”)` : ''}`;
 };
 
 const parse = <Value>(
@@ -44,21 +48,27 @@ const parse = <Value>(
   );
 };
 
+const NOT_A_BACKUP =
+  'This is not an Earthshine backup. Choose a JSON file made by Earthshine.';
+
+/** Refuses a file from the first of its text, unless it opens as a JSON object. */
+export const checkOpening = (text: string): void => {
+  if (text.trimStart().startsWith('{')) return;
+  throw new Refusal(
+    text.includes('"exportedAt"')
+      ? 'There is other text around the backup. Remove what lies outside its { and }.'
+      : NOT_A_BACKUP,
+  );
+};
+
 const parseJson = (text: string): unknown => {
+  if (!text) throw new Refusal('The file is empty.');
   try {
     return JSON.parse(text);
-  } catch {
-    const opening = /\S/.exec(text)?.[0];
-    if (!opening) throw new Refusal('The file is empty.');
-    if (opening === '{')
-      throw new Refusal(
-        'The file is cut off or damaged: it is not valid JSON.',
-      );
-    if (text.includes('"exportedAt"'))
-      throw new Refusal(
-        'There is other text around the backup. Remove what lies outside its { and }.',
-      );
-    return null;
+  } catch (cause) {
+    throw new Refusal('The file is cut off or damaged: it is not valid JSON.', {
+      cause,
+    });
   }
 };
 
@@ -69,9 +79,7 @@ export const readBackupFile = (text: string): BackupFile => {
     fieldOf(json, 'exportedAt') === undefined &&
     fieldOf(json, 'emotions') === undefined
   )
-    throw new Refusal(
-      'This is not an Earthshine backup. Choose a JSON file made by Earthshine.',
-    );
+    throw new Refusal(NOT_A_BACKUP);
   if (typeof version === 'number' && version > BACKUP_VERSION)
     throw new Refusal(
       'This backup is from a newer version. Update Earthshine, then try again.',
@@ -120,12 +128,12 @@ const emotionsProblem = (emotions: readonly EntryEmotion[]): string | null => {
 
 /** Holds a row to the Editor's rules. A draft may be empty or too long. */
 export const checkRow = (
-  { entry, isDraft }: BackupRow,
+  { entry, isDraft, isEdit }: BackupRow,
   index: number,
 ): void => {
   const refuse = (field: string, message: string): never => {
     throw new Refusal(
-      `${entryName(entry, index)} has a problem with “${field}”. ${message}`,
+      `${entryName(entry, index, isEdit)} has a problem with “${field}”. ${message}`,
     );
   };
   const problem = entryProblem(entry);
@@ -133,6 +141,18 @@ export const checkRow = (
     refuse(problem.field, problem.message);
   const message = emotionsProblem(entry.emotions);
   if (message) refuse('emotions', message);
+};
+
+/** An unsaved edit, which began from the file's own copy of its entry. */
+export const readEdit = (
+  rows: Map<string, BackupRow>,
+  raw: unknown,
+  index: number,
+): Draft => {
+  const edit = parse(backupEditSchema, raw, () => entryName(raw, index, true));
+  checkRow({ entry: edit, isDraft: true, isEdit: true }, index);
+  const base = rows.get(edit.id)?.entry.updatedAt;
+  return draftOf(edit, true, base ? [base] : []);
 };
 
 /** The entry as the file has it, unless its Moon is not that of its time, as after a date edited by hand. */

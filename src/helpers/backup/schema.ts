@@ -60,6 +60,11 @@ export const backupEmotionSchema = entryEmotionSchema.extend({
   emotion: anyCaseOf(EMOTIONS),
 });
 
+/** It shares its entry's id, so it holds its own emotions. */
+export const backupEditSchema = backupEntrySchema.omit({ draft: true }).extend({
+  emotions: z.array(backupEmotionSchema.omit({ entryId: true })),
+});
+
 /** The file around its rows, which are checked one at a time. */
 export const backupSchema = z.object({
   version: z.literal(BACKUP_VERSION),
@@ -68,6 +73,7 @@ export const backupSchema = z.object({
   incomplete: z.boolean().catch(false),
   entries: z.array(z.unknown()),
   emotions: z.array(z.unknown()),
+  edits: z.array(z.unknown()).default([]),
   profile: profileSchema.extend({
     westernSign: anyCaseOf(ZODIAC_SIGNS).nullable(),
     chineseSign: anyCaseOf(CHINESE_SIGNS).nullable(),

@@ -1,6 +1,7 @@
 import { linesOf } from '@/helpers/text/quotes';
 import { HOUR, phoneInstant, phoneTime } from '@/helpers/time/wallTime';
 import type { Draft, Selection, Writing } from '@/types/entry';
+import { NO_HISTORY } from '@/types/entry';
 
 import { writingOf } from './entries';
 
@@ -13,9 +14,15 @@ export const caretAt = (offset: number): Selection => ({
 });
 
 /** A draft of this writing, with the caret at its end. */
-export const draftOf = (writing: Writing, isEdit: boolean): Draft => ({
+export const draftOf = (
+  writing: Writing,
+  isEdit: boolean,
+  baseVersions: string[] = [],
+): Draft => ({
   ...writingOf(writing),
   isEdit,
+  baseVersions,
+  history: NO_HISTORY,
   place: {
     focus: 'body',
     title: caretAt(writing.title.length),
@@ -23,6 +30,10 @@ export const draftOf = (writing: Writing, isEdit: boolean): Draft => ({
     scroll: 0,
   },
 });
+
+/** The time of a change. It always moves on, even when the clock has gone back, since it tells versions apart. */
+export const nextVersion = ({ updatedAt }: Writing, now: number): string =>
+  new Date(Math.max(now, Date.parse(updatedAt) + 1)).toISOString();
 
 export const blankDraft = (id: string, now: number): Draft => {
   const createdAt = new Date(now).toISOString();
@@ -47,7 +58,7 @@ export const withPlainLineEnds = <T extends Writing>(writing: T): T =>
     ? { ...writing, body: linesOf(writing.body).join('\n') }
     : writing;
 
-const isBlank = ({ title, body, emotions }: Writing): boolean =>
+export const isBlank = ({ title, body, emotions }: Writing): boolean =>
   !title.trim() && !body.trim() && !emotions.length;
 
 /** Whether the two would read the same. */

@@ -8,6 +8,6 @@ interface Reading {
 export const isIncomplete = ({ status, unreadable }: Reading): boolean =>
   status === 'failed' || unreadable.length > 0;
 
-/** Whether there is text to rescue, rather than a read that failed. */
-export const hasDamage = ({ unreadable }: Reading): boolean =>
-  unreadable.some(({ text }) => text !== null);
+/** Whether there is text to rescue, rather than a read that failed or a newer format. */
+export const isDamage = ({ text, isNewer }: UnreadablePart): boolean =>
+  text !== null && !isNewer;

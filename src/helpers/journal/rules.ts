@@ -12,10 +12,13 @@ export type TextField = keyof typeof TEXT_LIMITS;
 
 export const MAX_EMOTIONS = 3;
 
+export const DAYS_KEPT_DELETED = 30;
+export const IN_RECENTLY_DELETED = `in Recently deleted for ${DAYS_KEPT_DELETED} days`;
+
 export const DATE_RULE = `Choose a date from ${FIRST_YEAR} to ${LAST_YEAR}.`;
 
 export interface EntryProblem {
-  field: TextField | 'entryAt';
+  field: TextField | 'entryAt' | 'storage';
   message: string;
 }
 

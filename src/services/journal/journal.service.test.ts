@@ -184,7 +184,7 @@ test('a page from a newer format is left alone', async () => {
   const page = JSON.stringify({ version: 2, value: [entry(0)] });
   disk.fill({ 'earthshine:page:0:0': page });
   expect((await readJournal()).unreadable).toEqual([
-    { key: 'earthshine:page:0:0', text: page },
+    { key: 'earthshine:page:0:0', text: page, isNewer: true },
   ]);
   await writeEntry(entry(1));
   expect(disk.values.get('earthshine:page:0:0')).toBe(page);

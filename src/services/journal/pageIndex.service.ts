@@ -1,93 +1,114 @@
-import { logAndReturn } from '@/services/log.service';
+import { NewerVersionError } from '@/helpers/errors';
+import { logAndReturn, logError } from '@/services/log.service';
 import { SLICE_MS, yieldToUi } from '@/services/scheduler.service';
+import { unreadablePart } from '@/services/storage.service';
 import type { Entry } from '@/types/entry';
 import type { UnreadablePart } from '@/types/storage';
 
 import type { PageAddress } from './pages.service';
+import { addressOf, listPageKeys, pageKey, readPage } from './pages.service';
+import type { Pointer } from './pointer.service';
 import {
-  listPages,
-  pageKey,
+  isInJournal,
+  NO_POINTER,
   POINTER_KEY,
-  readPage,
+  provenPointer,
   readPointer,
-} from './pages.service';
+} from './pointer.service';
 
 /** Where each entry is stored. It is rebuilt from the pages, so it cannot go stale on disk. */
 export interface PageIndex {
-  /** The set that the pointer named, or null when there was no sound pointer. */
-  pointer: number | null;
+  /** What the stored pointer proves. Null when it could not be read. */
+  pointer: Pointer | null;
+  /** The pages known to exist. One of these that reads as missing is damaged, not empty. */
+  pageKeys: Set<string>;
   /** The page that new entries try first. */
   last: PageAddress;
-  /** An id has a second page only if it was saved while its first could not be read. */
+  /** An id has a second page only if it was saved while its first could not be read, or was moving. */
   locations: Map<string, string[]>;
-  unreadable: UnreadablePart[];
+  unreadable: Map<string, UnreadablePart>;
 }
 
 const PAGES_PER_READ = 4;
+
+export const emptyIndex = (set: number): PageIndex => ({
+  pointer: null,
+  pageKeys: new Set(),
+  last: { set, number: 0 },
+  locations: new Map(),
+  unreadable: new Map(),
+});
 
 export const addLocation = (
   { locations }: PageIndex,
   id: string,
   key: string,
 ): void => {
-  const known = locations.get(id) ?? [];
-  if (!known.includes(key)) locations.set(id, [...known, key]);
+  const known = locations.get(id);
+  if (!known) locations.set(id, [key]);
+  else if (!known.includes(key)) locations.set(id, [...known, key]);
 };
 
-/** Reads a page into the page index. One that cannot be read is noted and gives no entries. */
+/** Reads a page into the index, and notes what of it cannot be read. */
 export const indexPage = async (
-  pageIndex: PageIndex,
+  index: PageIndex,
   key: string,
 ): Promise<Entry[]> => {
-  const page = await readPage(key).catch(
-    logAndReturn('pageIndex.indexPage', null),
-  );
-  pageIndex.unreadable = pageIndex.unreadable.filter(
-    (part) => part.key !== key,
-  );
-  if (page?.state !== 'sound') {
-    pageIndex.unreadable.push({ key, text: page?.text ?? null });
+  const stored = await readPage(key).catch(logAndReturn('journal.page', null));
+  if (stored?.state !== 'sound') {
+    index.unreadable.set(key, unreadablePart(key, stored));
     return [];
   }
-  page.value.forEach(({ id }) => addLocation(pageIndex, id, key));
-  return page.value;
+  const { entries, badRows } = stored.value;
+  if (badRows.length)
+    index.unreadable.set(key, {
+      key,
+      text: JSON.stringify(badRows),
+      isNewer: false,
+    });
+  else index.unreadable.delete(key);
+  entries.forEach(({ id }) => addLocation(index, id, key));
+  return entries;
 };
 
-/** Reads the whole journal in slices, the latest pages first. */
+/** Reads the whole journal in slices, the latest pages first. `expected` are pages seen earlier. */
 export const buildPageIndex = async (
+  expected: Iterable<string>,
   onEntries?: (entries: Entry[]) => void,
 ): Promise<PageIndex> => {
-  const stored = await readPointer().catch(
-    () => ({ state: 'damaged', text: null }) as const,
-  );
-  const pointer = stored.state === 'sound' ? stored.value.set : null;
-  // With no pointer to choose between sets, opening them all hides nothing.
-  const pages = (await listPages()).filter(
-    ({ set }) => pointer === null || set === pointer,
-  );
-  const pageIndex: PageIndex = {
-    pointer,
-    last: pages[0] ?? { set: pointer ?? 0, number: 0 },
-    locations: new Map(),
-    unreadable:
-      stored.state === 'damaged'
-        ? [{ key: POINTER_KEY, text: stored.text }]
-        : [],
-  };
+  const index = emptyIndex(0);
+  const stored = await readPointer().catch((error) => {
+    logError('journal.pointer', error);
+    const isNewer = error instanceof NewerVersionError;
+    index.unreadable.set(POINTER_KEY, {
+      key: POINTER_KEY,
+      text: null,
+      isNewer,
+    });
+    return null;
+  });
+  const listed = await listPageKeys();
+  const pointer = provenPointer(stored ?? NO_POINTER, listed);
+  const pages = [...new Set([...listed, ...expected])]
+    .filter((key) => isInJournal(key, pointer))
+    .map(addressOf)
+    .sort((a, b) => b.set - a.set || b.number - a.number);
+  const keys = pages.map(pageKey);
+  index.pointer = stored && pointer;
+  index.pageKeys = new Set(keys);
+  index.last = pages[0] ?? { set: pointer.set ?? 0, number: 0 };
 
   // The first slice is one read long, so that the newest entries show at once.
   let sliceEnd = 0;
-  for (let at = 0; at < pages.length; at += PAGES_PER_READ) {
+  for (let at = 0; at < keys.length; at += PAGES_PER_READ) {
     if (at > 0 && performance.now() >= sliceEnd) {
       await yieldToUi();
       sliceEnd = performance.now() + SLICE_MS;
     }
     const read = await Promise.all(
-      pages
-        .slice(at, at + PAGES_PER_READ)
-        .map((page) => indexPage(pageIndex, pageKey(page))),
+      keys.slice(at, at + PAGES_PER_READ).map((key) => indexPage(index, key)),
     );
     onEntries?.(read.flat());
   }
-  return pageIndex;
+  return index;
 };

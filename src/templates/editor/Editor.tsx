@@ -4,11 +4,8 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { flushDraft } from '@/actions/editor/autosave.actions';
-import {
-  endSession,
-  openDraft,
-  renewBlankDraft,
-} from '@/actions/editor/session.actions';
+import { endSession } from '@/actions/editor/close.actions';
+import { openDraft, renewBlankDraft } from '@/actions/editor/open.actions';
 import type { EditorRequest } from '@/actions/navigation.actions';
 import { goBack } from '@/actions/navigation.actions';
 import { Button } from '@/components/Button';

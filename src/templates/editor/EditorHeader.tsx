@@ -6,11 +6,11 @@ import {
   closeEditor,
   discardDraft,
   saveDraft,
-} from '@/actions/editor/session.actions';
+} from '@/actions/editor/close.actions';
 import { Button } from '@/components/Button';
 import { Confirmation } from '@/components/Confirmation';
 import { IconButton } from '@/components/IconButton';
-import { useDraft } from '@/hooks/useDraft';
+import { IN_RECENTLY_DELETED } from '@/helpers/journal/rules';
 import { useEditorStore } from '@/stores/editor.store';
 
 import { DraftStatusText } from './DraftStatusText';
@@ -23,7 +23,7 @@ interface EditorHeaderProps {
 export const EditorHeader = ({ children }: EditorHeaderProps): ReactElement => {
   const hasDraft = useEditorStore(({ draftStatus }) => draftStatus !== 'none');
   const isSubmitting = useEditorStore((state) => state.status === 'submitting');
-  const isEdit = useDraft((draft) => draft.isEdit);
+  const isEdit = useEditorStore(({ origin }) => origin?.isEdit);
   const [isDiscarding, setDiscarding] = useState(false);
   return (
     <View className="flex-row items-center gap-1 py-2 pl-1 pr-4">
@@ -38,14 +38,14 @@ export const EditorHeader = ({ children }: EditorHeaderProps): ReactElement => {
           />
         )}
       </View>
-      <Button label="Save" disabled={isSubmitting} onPress={saveDraft} />
+      <Button label="Save" isBusy={isSubmitting} onPress={saveDraft} />
       {isDiscarding && (
         <Confirmation
           title={isEdit ? 'Discard these changes?' : 'Discard this draft?'}
           message={
             isEdit
-              ? 'The entry stays as it was last saved.'
-              : 'What you have written here will be gone for good.'
+              ? `The entry stays as it was last saved. The changes wait ${IN_RECENTLY_DELETED}.`
+              : `It will wait ${IN_RECENTLY_DELETED}.`
           }
           action="Discard"
           onConfirm={discardDraft}

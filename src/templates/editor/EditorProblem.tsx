@@ -6,8 +6,7 @@ import { Notice } from '@/components/Notice';
 import { plainTextOf } from '@/helpers/journal/entries';
 import { useEditorStore } from '@/stores/editor.store';
 
-const NOT_STORED =
-  'This draft could not be stored. Your words are still here: free some space, or copy them.';
+const NOT_STORED = 'This draft could not be stored. Your words are still here.';
 
 const copyDraft = (): void => {
   const { draft } = useEditorStore.getState();
@@ -15,13 +14,15 @@ const copyDraft = (): void => {
 };
 
 export const EditorProblem = (): ReactElement | null => {
-  const message = useEditorStore(({ problem }) => problem?.message);
-  const isUnstored = useEditorStore(
-    ({ draftStatus }) => draftStatus === 'failed',
+  const problem = useEditorStore((state) => state.problem);
+  const warning = useEditorStore(({ draftStatus, advice }) =>
+    draftStatus === 'failed' ? `${NOT_STORED} ${advice}` : null,
   );
-  return message || isUnstored ? (
-    <Notice message={message ?? NOT_STORED}>
-      {isUnstored && (
+  const message = problem?.message ?? warning;
+
+  return message ? (
+    <Notice message={message}>
+      {(warning !== null || problem?.field === 'storage') && (
         <Button kind="link" label="Copy text" onPress={copyDraft} />
       )}
     </Notice>

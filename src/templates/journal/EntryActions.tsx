@@ -3,13 +3,15 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { copyText } from '@/actions/clipboard.actions';
-import { deleteEntry } from '@/actions/journal.actions';
+import { deleteEntry } from '@/actions/deleted.actions';
 import { openEditor } from '@/actions/navigation.actions';
-import { showToast } from '@/actions/toast.actions';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Confirmation } from '@/components/Confirmation';
 import { plainTextOf } from '@/helpers/journal/entries';
-import { logError } from '@/services/log.service';
+import { IN_RECENTLY_DELETED } from '@/helpers/journal/rules';
+import { formatDate } from '@/helpers/time/format';
+import { useDraftsStore } from '@/stores/drafts.store';
 import type { Entry } from '@/types/entry';
 
 interface EntryActionsProps {
@@ -18,16 +20,17 @@ interface EntryActionsProps {
 
 export const EntryActions = ({ entry }: EntryActionsProps): ReactElement => {
   const [isDeleting, setDeleting] = useState(false);
-  const remove = (): Promise<void> =>
-    deleteEntry(entry.id).then(
-      () => showToast('Entry deleted'),
-      (error) => {
-        logError('journal.delete', error);
-        showToast('The entry could not be deleted. Try again.');
-      },
-    );
+  const editedAt = useDraftsStore(
+    ({ drafts }) => drafts.find(({ id }) => id === entry.id)?.updatedAt,
+  );
+
   return (
     <View className="flex-row flex-wrap gap-2 py-3">
+      {editedAt && (
+        <AppText variant="small" tone="quote" className="w-full">
+          {`Unsaved changes from ${formatDate(editedAt)} are waiting. Edit continues them.`}
+        </AppText>
+      )}
       <Button
         label="Edit"
         icon="pencil"
@@ -51,9 +54,9 @@ export const EntryActions = ({ entry }: EntryActionsProps): ReactElement => {
       {isDeleting && (
         <Confirmation
           title="Delete this entry?"
-          message="It will be gone from this device for good."
+          message={`It will wait ${IN_RECENTLY_DELETED}${editedAt ? ', and so will its unsaved changes' : ''}.`}
           action="Delete"
-          onConfirm={remove}
+          onConfirm={() => deleteEntry(entry.id)}
           onClose={() => setDeleting(false)}
         />
       )}

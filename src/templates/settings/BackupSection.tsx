@@ -28,6 +28,11 @@ const TransferDialog = (): ReactElement | null => {
         actions={[
           { label: 'Cancel', kind: 'plain', onPress: dismissTransfer },
           {
+            label: 'Try again',
+            kind: 'plain',
+            onPress: () => exportJournal(transfer.kind),
+          },
+          {
             label: 'Export the rest',
             onPress: () => exportJournal(transfer.kind, true),
           },
@@ -44,6 +49,19 @@ const TransferDialog = (): ReactElement | null => {
         actions={[
           { label: 'Not yet', kind: 'plain', onPress: dismissTransfer },
           { label: 'I saved it', onPress: () => recordBackup(transfer.madeAt) },
+        ]}
+      />
+    );
+  }
+  if (transfer.step === 'stalled') {
+    return (
+      <Dialog
+        title="Storage is not answering"
+        message={transfer.message}
+        onClose={dismissTransfer}
+        actions={[
+          { label: 'Close', kind: 'plain', onPress: dismissTransfer },
+          { label: 'Try again', onPress: transfer.onRetry },
         ]}
       />
     );

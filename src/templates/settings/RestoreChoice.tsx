@@ -31,7 +31,7 @@ export const RestoreChoice = ({ backup }: RestoreChoiceProps): ReactElement => {
   return isReplacing ? (
     <Confirmation
       title="Replace your journal?"
-      message={`The ${here} on this device${unread} will go for good. The backup has ${inFile}. Your drafts stay.`}
+      message={`The ${here} on this device${unread} will go for good. The backup has ${inFile}, and its location, signs and reminder settings replace yours. Your drafts stay.`}
       action="Replace"
       onConfirm={() => replaceWithBackup(backup)}
       onClose={() => setReplacing(false)}
@@ -56,8 +56,8 @@ export const RestoreChoice = ({ backup }: RestoreChoiceProps): ReactElement => {
         <Notice message="This backup is incomplete: part of the journal could not be read when it was made." />
       )}
       <AppText variant="small" tone="muted">
-        Merge adds the entries that you do not have. Replace swaps your entries
-        and settings for the backup’s.
+        Merge adds what you do not have, and changes no entry. Replace swaps
+        your entries and settings for the backup’s.
       </AppText>
     </Dialog>
   );

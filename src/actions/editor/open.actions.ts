@@ -1,0 +1,175 @@
+import { randomUUID } from 'expo-crypto';
+
+import {
+  canTrustEntries,
+  findEntry,
+  reconcileDraft,
+} from '@/actions/copies.actions';
+import { moveDraftToDeleted } from '@/actions/deleted.actions';
+import {
+  findDraft,
+  isDraftStored,
+  makeRoomForDraft,
+} from '@/actions/drafts.actions';
+import type { EditorRequest } from '@/actions/navigation.actions';
+import { withdrawUndo } from '@/actions/toast.actions';
+import { carriableById } from '@/helpers/inspiration/carriables';
+import {
+  blankDraft,
+  draftOf,
+  draftToResume,
+  readsTheSame,
+  withPlainLineEnds,
+} from '@/helpers/journal/drafts';
+import { usesHour12 } from '@/services/locale.service';
+import { logError } from '@/services/log.service';
+import { watchForStall } from '@/services/storage.service';
+import { useDraftsStore } from '@/stores/drafts.store';
+import type { EditorStore } from '@/stores/editor.store';
+import { useEditorStore } from '@/stores/editor.store';
+import { useJournalStore } from '@/stores/journal.store';
+import { hasLoaded, waitFor } from '@/stores/waitFor';
+import type { Draft, Entry } from '@/types/entry';
+import type { Carriable } from '@/types/inspiration';
+
+import { flushDraft } from './autosave.actions';
+import { blurField } from './caret.actions';
+import { submit } from './close.actions';
+import { dispatch } from './dispatch';
+import { insertQuote, undoCarry } from './edits.actions';
+
+const { getState, setState, getInitialState } = useEditorStore;
+
+const show = (session: Partial<EditorStore>): void =>
+  void dispatch('open', {
+    ...getInitialState(),
+    caretRequest: { showCaret: true },
+    ...session,
+  });
+
+const showBlankDraft = (carried: Carriable | null): void => {
+  show({ draft: blankDraft(randomUUID(), Date.now()) });
+  if (carried) insertQuote(carried);
+  setState(({ draft }) => ({ origin: draft, draftStatus: 'none' }));
+};
+
+/** One that is only in memory gets another attempt at once. */
+const showHeldDraft = (held: Draft, session: Partial<EditorStore>): void => {
+  const isStored = isDraftStored(held.id);
+  show({
+    draft: withPlainLineEnds(held),
+    draftStatus: isStored ? 'stored' : 'pending',
+    ...session,
+  });
+  if (!isStored) void flushDraft();
+};
+
+const showSavedEntry = (origin: Draft): void => show({ draft: origin, origin });
+
+/** Waits only until the journal has loaded that far. */
+const loadEntry = async (id: string): Promise<Entry | undefined> => {
+  await waitFor(
+    useJournalStore,
+    (journal) => hasLoaded(journal) || findEntry(id) !== undefined,
+  );
+  return findEntry(id);
+};
+
+const openById = async (id: string, isWanted: () => boolean): Promise<void> => {
+  if (!(await makeRoomForDraft(id)))
+    throw new Error('The stored draft could not be read.');
+  const isNewEntry = findDraft(id)?.isEdit === false;
+  const entry = isNewEntry ? findEntry(id) : await loadEntry(id);
+  if (entry && canTrustEntries()) await reconcileDraft(id, entry);
+  if (!isWanted()) return;
+
+  const held = findDraft(id);
+  const origin = entry
+    ? withPlainLineEnds(draftOf(entry, true, [entry.updatedAt]))
+    : null;
+  if (held)
+    showHeldDraft(held, {
+      origin,
+      resumption: origin && { found: held, carried: null },
+    });
+  else if (origin) showSavedEntry(origin);
+  else showBlankDraft(null);
+};
+
+/** What a route names. An id that is not the library's may be an entry's. */
+const loadCarriable = async (id: string): Promise<Carriable | null> =>
+  carriableById(id, usesHour12()) ??
+  carriableById(
+    id,
+    usesHour12(),
+    (await waitFor(useJournalStore, hasLoaded)).entries,
+  );
+
+const openForWriting = async (
+  { carry }: EditorRequest,
+  isWanted: () => boolean,
+): Promise<void> => {
+  const carried = carry ? await loadCarriable(carry) : null;
+  if (!isWanted()) return;
+  const found = draftToResume(useDraftsStore.getState().drafts, Date.now());
+  if (!found) return showBlankDraft(carried);
+  showHeldDraft(found, {
+    resumption: { found: withPlainLineEnds(found), carried },
+  });
+  if (carried) insertQuote(carried);
+};
+
+/** Opens what the route asks for, unless the Editor has closed by the time it is read. */
+export const openDraft = async (
+  request: EditorRequest,
+  isWanted: () => boolean,
+): Promise<void> => {
+  const { id } = request;
+  if (id && id === getState().draft?.id) return;
+  const open = async (): Promise<void> => {
+    await flushDraft();
+    await waitFor(useDraftsStore, hasLoaded);
+    await (id ? openById(id, isWanted) : openForWriting(request, isWanted));
+  };
+  const fail = (error: unknown): void => {
+    logError('editor.open', error);
+    if (isWanted()) dispatch('failToRead', getInitialState());
+  };
+  await watchForStall(open(), fail).catch(fail);
+};
+
+/** Leaves the resumed draft in the Journal. What came with "Write about this" moves to the new one. */
+export const startNewDraft = async (): Promise<void> => {
+  const { resumption } = getState();
+  await blurField();
+  if (!resumption || resumption.found.id !== getState().draft?.id) return;
+  const { found, carried } = resumption;
+  if (carried) undoCarry(found, carried);
+  void flushDraft();
+  withdrawUndo();
+  showBlankDraft(carried);
+};
+
+/** Moves the unsaved changes to Recently deleted, and opens the entry as it was last saved. */
+export const startFromSavedEntry = async (): Promise<void> => {
+  await blurField();
+  const { origin } = getState();
+  if (!origin) return;
+  await submit({
+    task: async (draft) => {
+      await moveDraftToDeleted(draft);
+      return 'Your changes are in Recently deleted';
+    },
+    failure: 'Your changes could not be put aside.',
+    onDone: () => showSavedEntry(origin),
+  });
+};
+
+/** A blank draft left open takes the time at which the writer comes back to it. */
+export const renewBlankDraft = (): void => {
+  const { draft, origin } = getState();
+  if (!draft || draft.isEdit || !origin || !readsTheSame(draft, origin)) return;
+  const { createdAt, entryAt } = blankDraft(draft.id, Date.now());
+  const renewed = { ...draft, createdAt, entryAt };
+  setState({ draft: renewed, origin: renewed });
+};
