@@ -41,7 +41,7 @@ test('Year keeps its place through a day and a month, until its tab is tapped', 
 }) => {
   await openApp(page, { url: '/calendar' });
   await tab(page, 'Year').click();
-  const fullMoon = starting(page, 'Full Moon, Friday 15 October');
+  const fullMoon = starting(page, 'Full Moon Fri 15 Oct');
   await fullMoon.click();
   await expect(
     page.getByRole('dialog', { name: 'Friday 15 October 2027' }),

@@ -119,7 +119,7 @@ test('from London to Sydney every Moon turns round, and the phase keeps its name
         .map(({ props }) => Math.round(props.matrix?.[0] ?? 1)),
     );
   await openApp({ now: '2027-01-15T20:35:00Z' });
-  await chooseCity(/^Set location/, 'london', /^London ?England/);
+  await chooseCity(/^Set location/, 'london uk', 'London');
   await press('Calendar', 'tab');
   expect(facing()).toEqual(new Set([1]));
 
@@ -260,7 +260,7 @@ test.each([
 test('a full moon in Year opens its day, over the year', async () => {
   await openApp({ url: '/calendar' });
   await press('Year', 'tab');
-  await press(/^Full Moon, Tuesday 17 August/);
+  await press(/^Tue 17 Aug/);
   expect(sees('Tuesday 17 August 2027')).toBe(true);
 
   await press('Close');

@@ -51,7 +51,6 @@ export const YearList = memo(function YearList({
             .map(({ event, day }, place) => (
               <Touch
                 key={place}
-                aria-label={`${event.name}, ${eventTime(event, hour12, 'dddd D MMMM')}`}
                 onPress={() => onOpenDay(day)}
                 className={`flex-row flex-wrap content-center items-center gap-x-2 rounded-lg border px-3.5 ${day === selectedDay ? 'border-link' : 'border-transparent'}`}
               >
@@ -60,7 +59,7 @@ export const YearList = memo(function YearList({
                   {event.name}
                 </AppText>
                 <AppText variant="small" tone="muted">
-                  {eventTime(event, hour12, 'ddd D')}
+                  {eventTime(event, hour12, 'ddd D MMM')}
                 </AppText>
               </Touch>
             ))}

@@ -16,8 +16,8 @@ export const GUIDE_CARDS: readonly Step[] = [
     picture: <WritingPicture />,
   },
   {
-    title: 'Follow each cycle',
-    text: 'Set an intention as the Moon grows, and it comes back to you at the Full Moon. Each entry becomes a dot on the Wheel, in the colour of its emotion.',
+    title: 'See your months as a wheel',
+    text: 'Each entry becomes a dot, in the colour of its emotion. Set an intention as a cycle opens, and it comes back to you at the Full Moon.',
     picture: <WheelPicture />,
   },
   {
