@@ -9,7 +9,14 @@ import type { Entitlement } from '@/types/subscription';
 
 import { marked } from './marker';
 
-export const BEHAVIOURS = ['Succeed', 'Cancel', 'Fail', 'Delay'] as const;
+export const BEHAVIOURS = [
+  'Succeed',
+  'Cancel',
+  'Fail',
+  'Pending',
+  'Delay',
+  'Offline',
+] as const;
 export type Behaviour = (typeof BEHAVIOURS)[number];
 
 const TRIAL_DAYS = 7;
@@ -37,6 +44,8 @@ const account = async (): Promise<Entitlement | null> => {
 const reach = async (): Promise<Behaviour> => {
   const { behaviour, delay } = useStandInStore.getState();
   if (behaviour === 'Delay') await pause(delay);
+  if (behaviour === 'Offline')
+    throw new Error('There is no connection to the store.');
   return behaviour;
 };
 
@@ -64,15 +73,13 @@ export const standInStore = marked<Billing>({
     if (behaviour === 'Fail') throw new Error('The payment was declined.');
     const days = (await account()) ? PLAN_DAYS[plan] : TRIAL_DAYS;
     const expiresAt = new Date(Date.now() + days * DAY).toISOString();
+    if (behaviour === 'Pending') return { active: false, plan, expiresAt };
     const held = { active: true, plan, expiresAt };
     useStandInStore.setState({ held });
     return held;
   },
 
-  async restore() {
-    if ((await reach()) === 'Fail') throw new Error('The store is closed.');
-    return account();
-  },
+  restore: () => reach().then(account),
 
   getEntitlement: () => reach().then(account),
 });

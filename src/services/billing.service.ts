@@ -3,7 +3,7 @@ import type { Entitlement, Offering, Plan } from '@/types/subscription';
 /** The app store. Every call rejects when the store cannot be reached. */
 export interface Billing {
   getOfferings(): Promise<Offering[]>;
-  /** Null when the person backs out. A refusal rejects, with a message for them to read. */
+  /** Null when the person backs out, and inactive while payment is pending. A refusal rejects, with a message for them to read. */
   purchase(plan: Plan): Promise<Entitlement | null>;
   /** Null when the store account has nothing to restore. */
   restore(): Promise<Entitlement | null>;
