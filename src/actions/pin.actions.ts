@@ -12,10 +12,13 @@ import {
   isRightPin,
   writePinRecord,
 } from '@/services/pin.service';
+import { withTimeout } from '@/services/scheduler.service';
 import { useLockStore } from '@/stores/lock.store';
 import type { PinRecord } from '@/types/lock';
 
 import { showToast } from './toast.actions';
+
+const ATTEMPTS_TIMEOUT = 2000;
 
 const { getState, setState } = useLockStore;
 
@@ -27,7 +30,9 @@ const updateAttempts = async (
   const record = before && change(before, Date.now());
   if (!record || record === before) return;
   setState({ record });
-  await writePinRecord(record).catch(logAndReturn('pin.updateAttempts'));
+  await withTimeout(ATTEMPTS_TIMEOUT, writePinRecord(record)).catch(
+    logAndReturn('pin.updateAttempts'),
+  );
 };
 
 export const resetAttempts = (): Promise<void> => updateAttempts(afterRightPin);

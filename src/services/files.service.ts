@@ -8,6 +8,7 @@ import { MINUTE } from '@/helpers/time/wallTime';
 import type { FileLabel, ReadableFile, WriteText } from '@/types/files';
 
 import { logAndReturn } from './log.service';
+import { pause } from './scheduler.service';
 
 const EXPORTS = 'exports';
 /** Where expo-document-picker puts its copy of a chosen file. */
@@ -15,6 +16,8 @@ const PICKED = 'DocumentPicker';
 
 /** The app that receives a file may go on reading it after the share sheet has closed. */
 const KEEP_SHARED_FOR = 10 * MINUTE;
+/** On iOS a share sheet that could not be presented never answers. */
+const SHARE_WAIT = 10_000;
 
 let cleanupTimer: ReturnType<typeof setTimeout> | undefined;
 let isPicking = false;
@@ -44,18 +47,29 @@ export const removeExportedFiles = async (): Promise<void> => {
   await Promise.all([EXPORTS, PICKED].map(removeFolder));
 };
 
+const offer = async (
+  file: File,
+  { name, mimeType }: FileLabel,
+): Promise<void> => {
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  cleanupTimer = setTimeout(
+    () => void tryRemoveFolder(EXPORTS),
+    KEEP_SHARED_FOR,
+  );
+};
+
 /**
  * Offers the file that `fill` writes, or nothing at all if `fill` rejects.
  * A share sheet never says whether the person saved the file or cancelled.
  */
 export const shareFile = async (
-  { name, mimeType }: FileLabel,
+  label: FileLabel,
   fill: (write: WriteText) => Promise<void>,
 ): Promise<'saved' | 'offered'> => {
   clearTimeout(cleanupTimer);
   await tryRemoveFolder(EXPORTS);
   try {
-    const file = new File(Paths.cache, EXPORTS, name);
+    const file = new File(Paths.cache, EXPORTS, label.name);
     file.create({ intermediates: true, overwrite: true });
     let size = 0;
     await whileOpen(file.open(FileMode.WriteOnly), (handle) =>
@@ -70,15 +84,11 @@ export const shareFile = async (
         return size;
       }),
     );
-    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+    await Promise.race([offer(file, label), pause(SHARE_WAIT)]);
   } catch (error) {
     await tryRemoveFolder(EXPORTS);
     throw error;
   }
-  cleanupTimer = setTimeout(
-    () => void tryRemoveFolder(EXPORTS),
-    KEEP_SHARED_FOR,
-  );
   return 'offered';
 };
 

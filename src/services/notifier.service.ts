@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 
 import type { Permission, Reminder } from '@/types/reminders';
 
+import { withTimeout } from './scheduler.service';
+
 export interface Notifier {
   permission(): Promise<Permission>;
   request(): Promise<Permission>;
@@ -13,13 +15,18 @@ export interface Notifier {
 }
 
 const CHANNEL = 'reminders';
+/** For each call that does not wait for the person. One that hung would hold up every later plan. */
+const TIMEOUT = 5000;
 
 const ensureChannel = async (): Promise<void> => {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Reminders',
-    importance: Notifications.AndroidImportance.DEFAULT,
-  });
+  await withTimeout(
+    TIMEOUT,
+    Notifications.setNotificationChannelAsync(CHANNEL, {
+      name: 'Reminders',
+      importance: Notifications.AndroidImportance.DEFAULT,
+    }),
+  );
 };
 
 // Without a handler, a reminder that falls due while the app is open is dropped.
@@ -34,7 +41,10 @@ Notifications.setNotificationHandler({
 
 export const systemNotifier: Notifier = {
   async permission() {
-    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    const { status, canAskAgain } = await withTimeout(
+      TIMEOUT,
+      Notifications.getPermissionsAsync(),
+    );
     if (status === 'granted') return 'granted';
     // From Android 13 the status is "denied" before the person has ever been asked.
     return canAskAgain ? 'undetermined' : 'denied';
@@ -52,18 +62,22 @@ export const systemNotifier: Notifier = {
   async schedule({ id, at, title, body }) {
     // Before Android 13 nothing is asked, so the channel may not exist yet.
     await ensureChannel();
-    await Notifications.scheduleNotificationAsync({
-      identifier: id,
-      content: { title, body, sound: true },
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date: at,
-        channelId: CHANNEL,
-      },
-    });
+    await withTimeout(
+      TIMEOUT,
+      Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, sound: true },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: at,
+          channelId: CHANNEL,
+        },
+      }),
+    );
   },
 
-  cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+  cancelAll: () =>
+    withTimeout(TIMEOUT, Notifications.cancelAllScheduledNotificationsAsync()),
 
   watchTaps(listener) {
     const report = (tap: Notifications.NotificationResponse | null): void => {

@@ -1,13 +1,19 @@
+import { Platform } from 'react-native';
+
 /** The phone's keychain, sensors and clipboard. */
 export const device = {
   reset() {
     Object.assign(device, {
       keychain: new Map(),
-      /** Runs before each 'read', 'write' and 'delete' of the keychain. It may throw. */
+      /** Runs before each 'read', 'write' and 'delete' of the keychain. It may wait or throw. */
       beforeKeychain: null,
       /** 0 is no screen lock, 1 a passcode, 3 a face or fingerprint. */
       security: 3,
       recognisesOwner: true,
+      /** The error of a prompt that does not. */
+      promptError: 'user_cancel',
+      /** Runs before each 'level' and 'prompt' of the sensor. It may wait or throw. */
+      beforeSensor: null,
       /** The options of each system unlock prompt. */
       prompts: [],
       isWindowSecure: false,
@@ -26,26 +32,36 @@ const keychain = (call, effect) => async (key, value) => {
   return effect(key, value);
 };
 
+const deleteItem = keychain(
+  'delete',
+  (key) => void device.keychain.delete(key),
+);
+
 export const secureStore = {
   getItemAsync: keychain('read', (key) => device.keychain.get(key) ?? null),
   setItemAsync: keychain(
     'write',
     (key, value) => void device.keychain.set(key, value),
   ),
-  deleteItemAsync: keychain(
-    'delete',
-    (key) => void device.keychain.delete(key),
-  ),
+  deleteItemAsync: (key) =>
+    deleteItem(key).catch((error) => {
+      // On iOS the library ignores what the Keychain answers to a delete.
+      if (Platform.OS !== 'ios') throw error;
+    }),
 };
 
 export const localAuthentication = {
   SecurityLevel: { NONE: 0, SECRET: 1 },
-  getEnrolledLevelAsync: async () => device.security,
+  getEnrolledLevelAsync: async () => {
+    await device.beforeSensor?.('level');
+    return device.security;
+  },
   authenticateAsync: async (options) => {
     device.prompts.push(options);
+    await device.beforeSensor?.('prompt');
     return device.recognisesOwner
       ? { success: true }
-      : { success: false, error: 'user_cancel' };
+      : { success: false, error: device.promptError };
   },
 };
 

@@ -9,6 +9,7 @@ const fresh = () => ({
   chosen: null,
   /** Runs before each 'write', 'read', 'delete', 'share' and 'pick'. It may throw. */
   before: null,
+  isPickerOpen: false,
 });
 
 /** The phone's cache folder, share sheet and file picker. */
@@ -87,7 +88,14 @@ export const sharing = {
 
 export const documentPicker = {
   getDocumentAsync: async ({ type }) => {
-    await files.before?.('pick');
+    if (files.isPickerOpen)
+      throw new Error('Different document picking in progress.');
+    files.isPickerOpen = true;
+    try {
+      await files.before?.('pick');
+    } finally {
+      files.isPickerOpen = false;
+    }
     const { content, mimeType = 'application/json' } = files.chosen ?? {};
     const isOffered = [type].flat().some((t) => t === '*/*' || t === mimeType);
     if (content === undefined || !isOffered)

@@ -55,7 +55,7 @@ export const CHALLENGES: Record<Challenge, ReactElement> = {
       {/* A second failure leaves this message in place. */}
       <Button
         label="Try again"
-        onPress={() => loadLock().catch(logAndReturn('challenges.CHALLENGES'))}
+        onPress={() => loadLock().catch(logAndReturn('lock.retry'))}
       />
     </EmptyState>
   ),

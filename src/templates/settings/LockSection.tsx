@@ -8,6 +8,7 @@ import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
 import { hasBiometrics } from '@/services/biometrics.service';
+import { logAndReturn } from '@/services/log.service';
 import { useLockStore } from '@/stores/lock.store';
 import { AskPin } from '@/templates/lock/AskPin';
 import { ChoosePin } from '@/templates/lock/ChoosePin';
@@ -46,7 +47,7 @@ export const LockSection = (): ReactElement => {
   const [task, setTask] = useState<Task | null>(null);
 
   useEffect(() => {
-    hasBiometrics().then(setCanScan, () => setCanScan(false));
+    hasBiometrics().then(setCanScan, logAndReturn('lock.hasBiometrics'));
   }, []);
 
   const tasks: Task[] = record ? ['Change PIN', 'Remove PIN'] : ['Set PIN'];
