@@ -71,7 +71,7 @@ test.describe('written at 00:30 on 1 January in Auckland', () => {
     await page.getByLabel('To', { exact: true }).fill('2027-01-01');
     await button(page, 'Done').click();
     await expect(starting(page, 'Fireworks')).toContainText(
-      'Fri 1 · Last Quarter · Libra',
+      'Fri 1 Jan · Last Quarter · Libra',
     );
 
     await tab(page, 'Calendar').click();

@@ -1,22 +1,19 @@
+import { promptsIn } from '@/helpers/inspiration/quoted';
 import { searchableText } from '@/helpers/journal/search';
-import { memoize } from '@/helpers/memoize';
-import { quotedLines } from '@/helpers/text/quotes';
 import { inSlices, yieldToUi } from '@/services/scheduler.service';
 import { useAnswersStore } from '@/stores/answers.store';
 import { useJournalStore } from '@/stores/journal.store';
 import type { Entry } from '@/types/entry';
-
-const quotesIn = memoize(({ body }: Entry) => quotedLines(body), new WeakMap());
 
 /** Reads the journal through in idle moments, so that Inspiration and Search need not. */
 export const indexJournal = async (): Promise<void> => {
   const { entries } = useJournalStore.getState();
   const isWanted = (): boolean =>
     useJournalStore.getState().entries === entries;
-  const answers = new Map<string, string>();
+  const answers = new Map<string, Entry>();
   const noteAnswers = (entry: Entry): void => {
-    for (const quote of quotesIn(entry))
-      if (!answers.has(quote)) answers.set(quote, entry.entryAt);
+    for (const id of promptsIn(entry).answered)
+      if (!answers.has(id)) answers.set(id, entry);
   };
 
   await yieldToUi();

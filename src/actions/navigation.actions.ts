@@ -17,9 +17,9 @@ export type EditorRequest = {
 export const openEditor = (params: EditorRequest = {}): void =>
   router.navigate({ pathname: '/editor', params });
 
-/** Earlier and Later follow `ids`, which are newest first, or else the whole journal. */
+/** Earlier and Later follow `ids`, or else the whole journal. */
 export const openEntry = (id: string, ids?: readonly string[]): void => {
-  useReaderStore.setState({ ids });
+  useReaderStore.setState({ id, ids });
   router.navigate({ pathname: '/entry/[id]', params: { id } });
 };
 

@@ -1,5 +1,7 @@
+import { renewedRange } from '@/helpers/journal/dateRanges';
 import { hasFilters, matches, remainderOf } from '@/helpers/journal/search';
-import { searchTerms } from '@/helpers/text/fold';
+import { parseQuery } from '@/helpers/text/terms';
+import { phoneDay } from '@/helpers/time/wallTime';
 import { inSlices } from '@/services/scheduler.service';
 import { useJournalStore } from '@/stores/journal.store';
 import { useSearchStore } from '@/stores/search.store';
@@ -9,13 +11,23 @@ import { NO_FILTERS } from '@/types/search';
 
 const { getState, setState } = useSearchStore;
 
+const MAX_QUERY = 200;
+
 let latestRun = 0;
+
+const renewDates = (): void => {
+  const { filters } = getState();
+  const dates =
+    filters.dates && renewedRange(filters.dates, phoneDay(Date.now()));
+  if (dates !== filters.dates) setState({ filters: { ...filters, dates } });
+};
 
 /** Finds what the query and filters ask for. A new question shows its first results early. */
 export const runSearch = async (isNewQuestion = false): Promise<void> => {
   const run = (latestRun += 1);
+  renewDates();
   const { query, filters, found } = getState();
-  const search = { terms: searchTerms(query), filters };
+  const search = { terms: parseQuery(query), filters };
   if (!search.terms.length && !hasFilters(filters))
     return setState({ found: null });
 
@@ -40,7 +52,10 @@ export const runSearch = async (isNewQuestion = false): Promise<void> => {
 };
 
 export const changeQuery = (query: string): Promise<void> => {
-  setState({ query });
+  // The cut may leave half of a surrogate pair.
+  setState({
+    query: query.slice(0, MAX_QUERY).replace(/[\ud800-\udbff]$/, ''),
+  });
   return runSearch(true);
 };
 

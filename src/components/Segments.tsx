@@ -22,7 +22,7 @@ export const Segments = <Name extends string>({
         role="tab"
         aria-selected={name === chosen}
         onPress={() => onChoose(name)}
-        className={`min-w-20 grow items-center justify-center rounded-md px-3 ${name === chosen ? 'bg-raised' : ''}`}
+        className={`min-w-12 grow items-center justify-center rounded-md px-2 ${name === chosen ? 'bg-raised' : ''}`}
       >
         <AppText variant="small" tone={name === chosen ? 'ink' : 'muted'}>
           {name}

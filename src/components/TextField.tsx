@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 
 import { useIsCovered } from '@/hooks/useVisibility';
 import { colors } from '@/theme/colors';
 
 import type { IconName } from './Icon';
 import { Icon } from './Icon';
+
+// iOS colours its caret by `selectionColor`, which Android would paint solid behind the text.
+const IOS_CARET = Platform.select({ ios: colors.link });
 
 interface TextFieldProps extends TextInputProps {
   /** The field's name, and its placeholder unless one is given. */
@@ -25,6 +28,7 @@ export const TextField = ({
       placeholder={label}
       placeholderTextColor={colors.muted}
       cursorColor={colors.link}
+      selectionColor={IOS_CARET}
       keyboardAppearance="dark"
       autoCapitalize="none"
       autoComplete="off"

@@ -4,7 +4,7 @@ import type { ReactElement, Ref } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
 export interface ListHandle {
-  scrollToOffset: (target: { offset: number; animated: boolean }) => void;
+  scrollToOffset: (target: { offset: number; animated?: boolean }) => void;
 }
 
 export interface VirtualListProps<Item> extends Pick<

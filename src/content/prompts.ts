@@ -5,22 +5,23 @@ import { PHASE_NAMES } from '@/types/sky';
 // The themes, in order: intend, begin, decide, refine, see, thank, release, rest.
 const TEXTS: Record<PhaseName, Record<`prompt-${string}`, string>> = {
   New: {
+    'prompt-intention':
+      'What is your intention for this cycle? One sentence is enough.',
     'prompt-make-room':
       'What would you like to make room for between now and the next New Moon?',
     'prompt-one-word':
       'Choose one word for the month ahead. What would it look like on an ordinary Tuesday?',
-    'prompt-unspoken-wish':
-      'Write down a wish that you have not yet said aloud.',
+    'prompt-unspoken-wish': 'Write down a wish you haven’t said out loud yet.',
     'prompt-glad-i-did':
-      'Finish the sentence: “Four weeks from now, I would be glad that I…”',
+      'Finish the sentence: “Four weeks from now, I’ll be glad I…”',
     'prompt-more-and-less':
       'Make two short lists: more of this, and less of that.',
     'prompt-nobody-to-tell':
-      'What would you still want to do if you could never tell anyone that you had done it?',
+      'What would you still want to do if you could never tell anyone about it?',
     'prompt-note-for-full-moon':
       'Leave yourself a note to read at the Full Moon. What should you be reminded of?',
     'prompt-morning-ahead':
-      'Describe a morning that you would like to have this month, from the first sound you hear.',
+      'Describe a morning you’d like to have this month, from the first sound you hear.',
     'prompt-know-better':
       'Who would you like to know a little better, and what would you ask them first?',
     'prompt-envy-as-a-map':
@@ -42,7 +43,7 @@ const TEXTS: Record<PhaseName, Record<`prompt-${string}`, string>> = {
     'prompt-first-shoots':
       'List three small signs that something is under way, even if nobody else could spot them.',
     'prompt-opening-message':
-      'Draft the message that would set things moving. You need not send it today.',
+      'Draft the message that would set things moving. You don’t have to send it today.',
     'prompt-as-soon-as':
       'Finish the sentence: “I will start as soon as…” Then argue with it.',
     'prompt-by-the-door':
@@ -58,7 +59,7 @@ const TEXTS: Record<PhaseName, Record<`prompt-${string}`, string>> = {
     'prompt-opening-lines':
       'If a new chapter of your life began today, what would its opening lines be?',
     'prompt-pick-it-up-again':
-      'Name something that you used to love doing. Where would you pick it up again?',
+      'Name something you used to love doing. Where would you pick it up again?',
   },
   'First Quarter': {
     'prompt-coin-in-the-air':
@@ -72,13 +73,13 @@ const TEXTS: Record<PhaseName, Record<`prompt-${string}`, string>> = {
     'prompt-only-one-thing':
       'If only one thing gets done this week, which should it be, and why that one?',
     'prompt-already-know':
-      'Finish the sentence: “If I am honest, I have already decided to…”',
+      'Finish the sentence: “If I’m honest, I’ve already decided to…”',
     'prompt-two-voices':
       'Let your cautious side and your bold side talk it over, a line each.',
     'prompt-way-back':
       'List the choices that are waiting on you. Mark each one that you could undo later.',
     'prompt-chose-well':
-      'Recall a hard choice that you are glad you made. What did you have to go on at the time?',
+      'Think of a hard choice you’re glad you made. What did you have to go on at the time?',
     'prompt-whose-should':
       'Catch one “I should” from today. Whose voice is it in, and do you agree?',
     'prompt-decided-by-waiting':
@@ -86,7 +87,7 @@ const TEXTS: Record<PhaseName, Record<`prompt-${string}`, string>> = {
     'prompt-worth-the-trouble':
       'What has turned out harder than you expected, and is still worth the trouble?',
     'prompt-missing-fact':
-      'Which single fact would make up your mind, and who could tell you it?',
+      'What one fact would make up your mind, and who could you ask?',
   },
   'Waxing Gibbous': {
     'prompt-take-one-thing-out':
@@ -128,7 +129,7 @@ const TEXTS: Record<PhaseName, Record<`prompt-${string}`, string>> = {
     'prompt-full-size-feeling':
       'Which feeling is taking up the most room? Let it speak for a paragraph, uninterrupted.',
     'prompt-not-to-notice':
-      'Finish the sentence: “I have been trying not to notice that…”',
+      'Finish the sentence: “I’ve been trying not to notice that…”',
     'prompt-done-list':
       'List what you have done since the New Moon, including everything that was never on a list.',
     'prompt-far-side':
@@ -137,8 +138,7 @@ const TEXTS: Record<PhaseName, Record<`prompt-${string}`, string>> = {
       'Tell a recent disagreement from the other person’s chair, so fairly that they would nod.',
     'prompt-most-yourself':
       'When did you feel most like yourself this month? Put in the place, the hour and the company.',
-    'prompt-untaken-photograph':
-      'Describe the photograph that you did not take today.',
+    'prompt-untaken-photograph': 'Describe the photo you didn’t take today.',
     'prompt-once-wished-for':
       'Which ordinary part of your life was once only a wish?',
     'prompt-keeps-turning-up':
@@ -148,9 +148,9 @@ const TEXTS: Record<PhaseName, Record<`prompt-${string}`, string>> = {
     'prompt-late-thank-you':
       'Write a thank-you letter that is years late. Begin with what they did.',
     'prompt-unknown-hands':
-      'Whose work made your day easier, though you do not know their name?',
+      'Whose work made your day easier, though you don’t know their name?',
     'prompt-faithful-object':
-      'Praise the most worn-out thing that you own and still use.',
+      'Praise the most worn-out thing you own and still use.',
     'prompt-who-showed-you':
       'Pick something you do without thinking, such as tying a knot or cooking rice. Who showed you how?',
     'prompt-five-free-things':
@@ -175,9 +175,9 @@ const TEXTS: Record<PhaseName, Record<`prompt-${string}`, string>> = {
     'prompt-never-do-list':
       'Which task have you copied from list to list for months? Imagine crossing it off, undone.',
     'prompt-resignation-letter':
-      'Write a polite letter of resignation from a role that you never applied for.',
+      'Write a polite letter of resignation from a role you never applied for.',
     'prompt-back-of-the-cupboard':
-      'Choose something that you keep but never use. Tell its story, then see whether you still need the thing.',
+      'Choose something you keep but never use. Tell its story, then see if you still need it.',
     'prompt-used-to-believe':
       'Finish the sentence: “I used to be sure that…, and these days…”',
     'prompt-last-word':

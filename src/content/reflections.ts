@@ -51,7 +51,7 @@ const OUTLINES: Record<PhaseName, Record<`reflection-${string}`, Outline>> = {
       'Where are you giving more time or patience than you meant to?',
       'What goes without as a result?',
       'How much could you give gladly?',
-      'Write the words that you will use the next time you are asked.',
+      'Write the words you’ll use the next time you’re asked.',
     ],
   },
   'Waxing Gibbous': {
@@ -90,7 +90,7 @@ const OUTLINES: Record<PhaseName, Record<`reflection-${string}`, Outline>> = {
   'Waning Gibbous': {
     'reflection-following-the-thread': [
       'Following a good thing home',
-      'Name one thing that you enjoyed today, however slight.',
+      'Name one thing you enjoyed today, however small.',
       'Trace it back. Whose hands did it pass through on its way to you?',
       'What piece of luck was needed as well?',
       'Choose one person along that thread and write what you would say to them.',

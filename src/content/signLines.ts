@@ -1,31 +1,26 @@
-import type { ChineseSign, ZodiacSign } from '@/types/sky';
+/** By how many signs the Moon stands past the person's own, with the old theme of that place. */
+export const WESTERN_LINES: readonly string[] = [
+  'The Moon is back in your own sign, as it is for two or three days a month.',
+  'Just past your sign, the Moon is in the old place of belongings and worth.',
+  'Two signs on from yours lie neighbours, errands and everyday talk.',
+  'A quarter turn from your sign, tradition puts home and where you come from.',
+  'This sign shares your element. Old charts keep it for play and making things.',
+  'Almost across from you, the Moon passes through daily work and habit.',
+  'The Moon faces your sign from across the sky, in the seat of other people.',
+  'On its way back to you, the Moon starts with what is shared, owed or unsaid.',
+  'In your element again, the Moon has reached the place of journeys and beliefs.',
+  'Three quarters of the way round from you stands the work you are known for.',
+  'Friends and hopes belong here, two signs short of your own.',
+  'Yours is the next sign. This last stretch is kept for solitude and sleep.',
+];
 
-export const WESTERN_LINES: Record<ZodiacSign, string> = {
-  Aries: 'Aries is said to leap first. Try your first answer.',
-  Taurus: 'Taurus is known for patience. Take your time over this.',
-  Gemini: 'Gemini is the sign of the twins. You may have two answers.',
-  Cancer: 'Tradition gives Cancer the hearth. Start close to home.',
-  Leo: 'Leo belongs to the Sun, they say. Write with some warmth.',
-  Virgo: 'Virgo is known for a keen eye. Put the small things in.',
-  Libra: 'Libra holds the scales. Give the other side a hearing.',
-  Scorpio: 'Scorpio is said to love the depths. Go one layer down.',
-  Sagittarius: 'Sagittarius is the archer. Let your answer travel.',
-  Capricorn: 'Capricorn is said to climb steadily. Go line by line.',
-  Aquarius: 'Aquarius is called the free thinker. Try an odd angle.',
-  Pisces: 'Pisces is the dreamer of the old stories. Feel free to drift.',
-};
-
-export const CHINESE_LINES: Record<ChineseSign, string> = {
-  Rat: 'The Rat won the great race by wit. Look for a side door.',
-  Ox: 'The Ox is honoured for steady work. One furrow is plenty.',
-  Tiger: 'The Tiger stands for courage. Risk the bolder sentence.',
-  Rabbit: 'In legend a Rabbit lives on the Moon. Keep it company.',
-  Dragon: 'The Dragon of the tales brings rain. Let the words pour.',
-  Snake: 'The Snake is held to be wise. Think a while before you write.',
-  Horse: 'The Horse is said to love open ground. Loosen the reins.',
-  Goat: 'The Goat is known for gentleness. Save some for yourself.',
-  Monkey: 'The Monkey is the trickster of the tales. Play a little.',
-  Rooster: 'The Rooster is known for candour. Say it as it is.',
-  Dog: 'The Dog stands for loyalty. Write as you would to a friend.',
-  Pig: 'In the story, the Pig stopped for a meal. There is no hurry.',
-};
+/** By how far apart two animals stand: the person's `{own}`, and the `{host}` paired with the Moon's sign. */
+export const CHINESE_LINES: readonly string[] = [
+  'This sign shares its month with the {own}, so the Moon is your guest.',
+  'The Moon is next door to the {own}, in the sign paired with the {host}.',
+  'Two doors from the {own}, the {host} has the Moon to stay.',
+  'This sign goes with the {host}, who sees the {own} side on.',
+  'The {host} keeps this sign, and is an old ally of the {own}.',
+  'It is a long walk from the {own} to the {host}, where the Moon is lodging.',
+  'The {own} and the {host} face each other, and the Moon is on the far side.',
+];

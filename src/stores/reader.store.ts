@@ -1,7 +1,9 @@
 import { create } from 'zustand';
 
 interface ReaderStore {
-  /** The list that the Entry sheet was opened from, newest first. Without one, the whole journal. */
+  /** The entry that was opened last. */
+  id?: string;
+  /** The list that it was opened from. Without one, the whole journal. */
   ids?: readonly string[];
 }
 

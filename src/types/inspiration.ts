@@ -1,11 +1,17 @@
+import type { Entry } from './entry';
 import type { PhaseName, ZodiacSign } from './sky';
+
+export const THEMES = ['Any night', 'Hard days'] as const;
+export type Theme = (typeof THEMES)[number];
 
 export interface Prompt {
   /** Stable for good, since entries store it. */
   id: string;
-  kind: 'reflection' | 'phase_prompt' | 'sign_prompt';
+  kind: 'reflection' | 'phase_prompt' | 'sign_prompt' | 'theme_prompt';
   phaseName: PhaseName | null;
   sign: ZodiacSign | null;
+  /** The group of a prompt that suits any Moon. */
+  theme?: Theme;
   /** The question, or a reflection's title. */
   text: string;
   /** A reflection's three to five questions. */
@@ -21,5 +27,11 @@ export interface Carriable {
   quotes: readonly string[];
 }
 
-/** For each line quoted in a saved entry, the `entryAt` of the latest that quotes it. */
-export type Answers = ReadonlyMap<string, string>;
+/** For each prompt's id, the latest saved entry that answers it. */
+export type Answers = ReadonlyMap<string, Entry>;
+
+/** What the writer means to do in a cycle, and the entry that says so. */
+export interface Intention {
+  text: string;
+  entry: Entry;
+}

@@ -6,6 +6,8 @@ export interface DateRange {
   label: string;
   from: string;
   to: string;
+  /** Counted from today, so its days move on at midnight. */
+  isPreset?: boolean;
 }
 
 /** An empty list lets everything through. */
@@ -23,8 +25,15 @@ export const NO_FILTERS: Filters = {
   signs: [],
 };
 
+export interface Term {
+  /** Folded. A phrase's first word. */
+  word: string;
+  /** Matches a whole phrase, from where its first word starts. */
+  phrase?: RegExp;
+}
+
 export interface Search {
-  /** Folded words, all of which must occur. */
-  terms: string[];
+  /** All of them must occur. The most telling comes first. */
+  terms: Term[];
   filters: Filters;
 }

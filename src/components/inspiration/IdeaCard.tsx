@@ -8,6 +8,8 @@ import { Touch } from '@/components/Touch';
 export interface IdeaCardProps {
   text: string;
   steps?: readonly string[];
+  /** What an event asks. */
+  question?: string;
   /** Small print. Empty ones are left out. */
   notes?: (string | null | undefined)[];
   glyph?: ReactNode;
@@ -19,6 +21,7 @@ export interface IdeaCardProps {
 export const IdeaCard = ({
   text,
   steps,
+  question,
   notes = [],
   glyph,
   copyLabel,
@@ -33,6 +36,11 @@ export const IdeaCard = ({
       {glyph}
       <View className="flex-1 gap-1">
         <AppText variant={steps ? 'label' : 'body'}>{text}</AppText>
+        {question && (
+          <AppText variant="small" tone="soft">
+            {question}
+          </AppText>
+        )}
         {steps?.map((step, index) => (
           <AppText key={step} variant="small" tone="soft">
             {`${index + 1}. ${step}`}

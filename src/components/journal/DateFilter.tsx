@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 
+import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { Notice } from '@/components/Notice';
@@ -17,11 +18,13 @@ import type { DateRange } from '@/types/search';
 interface DateFilterProps {
   dates: DateRange | null;
   onChange: (dates: DateRange | null) => void;
+  onDone: () => void;
 }
 
 export const DateFilter = ({
   dates,
   onChange,
+  onDone,
 }: DateFilterProps): ReactElement => {
   const presets = presetRanges(phoneDay(useNow()));
   const [typed, setTyped] = useState<[string, string] | null>(null);
@@ -63,6 +66,7 @@ export const DateFilter = ({
         onChange={(day) => type(from, day)}
       />
       {problem && <Notice message={problem} />}
+      <Button label="Done" disabled={problem !== null} onPress={onDone} />
     </>
   );
 };

@@ -6,23 +6,26 @@ import { AppText } from '@/components/AppText';
 import { Dot } from '@/components/Dot';
 import { Moon } from '@/components/moon/Moon';
 import { Touch } from '@/components/Touch';
-import { emotionLabel } from '@/helpers/journal/emotions';
-import { primaryEmotionOf } from '@/helpers/journal/entries';
-import { excerptOf } from '@/helpers/journal/excerpt';
+import { excerptOf, headlineOf } from '@/helpers/journal/excerpt';
 import { phaseLabel } from '@/helpers/sky/moon';
 import { capitalise } from '@/helpers/text/words';
 import { formatDay } from '@/helpers/time/format';
 import { emotionColors } from '@/theme/colors';
-import type { Entry } from '@/types/entry';
+import type { Emotion, Entry } from '@/types/entry';
+import type { Term } from '@/types/search';
 
 import { Marked } from './Marked';
 
 interface EntryRowProps {
   entry: Entry;
   datePattern?: string;
-  terms?: readonly string[];
+  terms?: readonly Term[];
+  /** Named beside the primary one, where the entry records them. */
+  emotions?: readonly Emotion[];
   /** Says that this is not a saved entry. */
   badge?: string;
+  /** Shown when there is nothing else to show. */
+  placeholder?: string;
   isSelected?: boolean;
   onOpen: (id: string) => void;
 }
@@ -31,14 +34,18 @@ export const EntryRow = memo(function EntryRow({
   entry,
   datePattern = 'D MMM YYYY',
   terms = [],
+  emotions = [],
   badge,
+  placeholder,
   isSelected,
   onOpen,
 }: EntryRowProps): ReactElement {
-  const { id, title, body, entryAt, phaseAngle, phaseName, moonSign } = entry;
-  const emotion = primaryEmotionOf(entry);
-  const excerpt =
-    excerptOf(body, terms) || entry.emotions.map(emotionLabel).join(', ');
+  const { id, entryAt, phaseAngle, phaseName, moonSign } = entry;
+  const headline = headlineOf(entry);
+  const excerpt = excerptOf(entry, terms) || (headline ? '' : placeholder);
+  const named = entry.emotions.filter(
+    ({ emotion, primary }) => primary || emotions.includes(emotion),
+  );
   const edge = badge ? 'border-dashed border-handle' : 'border-line';
   return (
     <Touch
@@ -52,9 +59,9 @@ export const EntryRow = memo(function EntryRow({
             {badge}
           </AppText>
         ) : null}
-        {title.trim() ? (
+        {headline ? (
           <AppText variant="label" numberOfLines={2}>
-            <Marked text={title} terms={terms} />
+            <Marked text={headline} terms={terms} />
           </AppText>
         ) : null}
         {excerpt ? (
@@ -62,18 +69,18 @@ export const EntryRow = memo(function EntryRow({
             <Marked text={excerpt} terms={terms} />
           </AppText>
         ) : null}
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 pt-1">
-          <AppText variant="caption" tone="muted" className="shrink">
+        <View className="flex-row flex-wrap items-center gap-x-3 pt-1">
+          <AppText variant="caption" tone="muted" className="shrink grow">
             {`${formatDay(entryAt, datePattern)} · ${phaseLabel(phaseName)} · ${moonSign}`}
           </AppText>
-          {emotion && (
-            <View className="flex-row items-center gap-1.5">
+          {named.map(({ emotion }) => (
+            <View key={emotion} className="flex-row items-center gap-1.5">
               <Dot color={emotionColors[emotion]} />
               <AppText variant="caption" tone="muted">
                 {capitalise(emotion)}
               </AppText>
             </View>
-          )}
+          ))}
         </View>
       </View>
     </Touch>

@@ -1,31 +1,36 @@
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Moon } from '@/components/moon/Moon';
-import { instantOf } from '@/helpers/journal/entries';
+import { eventsOn, lunarLines } from '@/helpers/journal/skyDetails';
 import { phaseLabel } from '@/helpers/sky/moon';
-import { nearestPhaseText } from '@/helpers/sky/moonText';
-import { formatShare } from '@/helpers/text/words';
 import type { Moment } from '@/types/entry';
 
 interface LunarDetailsPanelProps {
   moment: Moment;
 }
 
-export const LunarDetailsPanel = ({
+export const LunarDetailsPanel = memo(function LunarDetailsPanel({
   moment,
-}: LunarDetailsPanelProps): ReactElement => (
-  <View className="flex-row items-center gap-4">
-    <Moon phaseAngle={moment.phaseAngle} size={80} />
-    <View className="flex-1">
-      <AppText variant="label">{phaseLabel(moment.phaseName)}</AppText>
-      <AppText variant="small" tone="muted">
-        {`${formatShare(moment.illumination)} illuminated · Moon in ${moment.moonSign}`}
-      </AppText>
-      <AppText variant="small" tone="muted">
-        {nearestPhaseText(instantOf(moment))}
-      </AppText>
+}: LunarDetailsPanelProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-4">
+      <Moon phaseAngle={moment.phaseAngle} size={80} />
+      <View className="flex-1">
+        <AppText variant="label">{phaseLabel(moment.phaseName)}</AppText>
+        {lunarLines(moment).map((line) => (
+          <AppText key={line} variant="small" tone="muted">
+            {line}
+          </AppText>
+        ))}
+        {eventsOn(moment).map(({ id, name, type }) => (
+          <AppText key={id} variant="small" tone="quote">
+            {type === 'meteor_shower' ? `Peak of the ${name}` : name}
+          </AppText>
+        ))}
+      </View>
     </View>
-  </View>
-);
+  );
+});

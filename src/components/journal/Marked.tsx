@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 
-import { markMatches } from '@/helpers/journal/excerpt';
+import { markMatches } from '@/helpers/text/marks';
+import type { Term } from '@/types/search';
 
 interface MarkedProps {
   text: string;
-  terms: readonly string[];
+  terms: readonly Term[];
 }
 
 /** Text with a search's matches highlighted, to go inside an AppText. */

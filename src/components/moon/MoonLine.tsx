@@ -7,22 +7,24 @@ import { Icon } from '@/components/Icon';
 
 import { Moon } from './Moon';
 
-interface MoonLineProps {
-  phaseAngle: number;
+export const GLYPH_SIZE = 30;
+
+interface GlyphLineProps {
+  glyph: ReactElement;
   label: string;
   detail?: string;
   icon: IconName;
 }
 
-/** The face of a button that leads with a Moon. */
-export const MoonLine = ({
-  phaseAngle,
+/** The face of a button that leads with a picture. */
+export const GlyphLine = ({
+  glyph,
   label,
   detail,
   icon,
-}: MoonLineProps): ReactElement => (
+}: GlyphLineProps): ReactElement => (
   <View className="grow flex-row items-center gap-3">
-    <Moon phaseAngle={phaseAngle} size={30} />
+    {glyph}
     <View className="flex-1">
       <AppText>{label}</AppText>
       {detail ? (
@@ -33,4 +35,18 @@ export const MoonLine = ({
     </View>
     <Icon name={icon} />
   </View>
+);
+
+interface MoonLineProps extends Omit<GlyphLineProps, 'glyph'> {
+  phaseAngle: number;
+}
+
+export const MoonLine = ({
+  phaseAngle,
+  ...rest
+}: MoonLineProps): ReactElement => (
+  <GlyphLine
+    {...rest}
+    glyph={<Moon phaseAngle={phaseAngle} size={GLYPH_SIZE} />}
+  />
 );

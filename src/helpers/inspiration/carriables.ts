@@ -1,17 +1,17 @@
-import { EVENT_QUESTIONS } from '@/content/eventQuestions';
-import { PHASE_PROMPTS } from '@/content/prompts';
-import { REFLECTIONS } from '@/content/reflections';
-import { SIGN_PROMPTS } from '@/content/signPrompts';
+import { REVIEW_QUESTION } from '@/content/intentions';
 import { eventById } from '@/helpers/sky/events';
 import { eventTime } from '@/helpers/sky/eventText';
-import { shorten } from '@/helpers/text/cut';
-import { ownWords } from '@/helpers/text/quotes';
+import { onOneLine } from '@/helpers/text/quotes';
 import { formatDay } from '@/helpers/time/format';
 import type { Entry } from '@/types/entry';
-import type { Carriable, Prompt } from '@/types/inspiration';
+import type { Carriable, Intention, Prompt } from '@/types/inspiration';
 import type { SkyEvent } from '@/types/sky';
 
-const RECALLED_LENGTH = 200;
+import { eventQuestion } from './eventQuestion';
+import { intentionIn, intentionLeadIn } from './intention';
+import { promptById } from './quoted';
+
+const REVIEW_PREFIX = 'review-';
 
 export const fromPrompt = ({ id, text, steps }: Prompt): Carriable => ({
   id,
@@ -23,27 +23,48 @@ export const fromEvent = (event: SkyEvent, hour12: boolean): Carriable => ({
   id: event.id,
   kind: 'event',
   quotes: [
-    `${event.name}, ${eventTime(event, hour12)}. ${EVENT_QUESTIONS[event.type]}`,
+    `${event.name}, ${eventTime(event, hour12)}. ${eventQuestion(event)}`,
   ],
 });
 
-export const fromNewMoonEntry = ({ entryAt, body }: Entry): Carriable => ({
+const fromOwnWords = (quote: string): Carriable => ({
   id: null,
   kind: 'quote',
-  quotes: [
-    `At the New Moon, ${formatDay(entryAt, 'D MMMM YYYY')}, I wrote: “${shorten(ownWords(body), RECALLED_LENGTH)}”`,
-  ],
+  quotes: [onOneLine(quote)],
 });
 
-/** Null for any text that is not the id of a prompt, reflection or event. */
+/** A title or a paragraph of an earlier entry, whole and dated. */
+export const fromEntry = ({ entryAt }: Entry, text: string): Carriable =>
+  fromOwnWords(
+    `On ${formatDay(entryAt, 'D MMMM YYYY')} I wrote: “${text.trim()}”`,
+  );
+
+export const fromIntention = (
+  intention: Intention,
+  isReview: boolean,
+): Carriable =>
+  fromOwnWords(
+    `${intentionLeadIn(intention)} “${intention.text}” ${isReview ? REVIEW_QUESTION : ''}`,
+  );
+
+/** The id by which a route asks to review an intention. */
+export const reviewId = ({ entry }: Intention): string =>
+  REVIEW_PREFIX + entry.id;
+
+/** Null for any text that is not the id of a prompt, reflection, event or review. */
 export const carriableById = (
   id: string,
   hour12: boolean,
-  _entries: readonly Entry[] = [],
+  entries: readonly Entry[] = [],
 ): Carriable | null => {
-  const prompt = [...PHASE_PROMPTS, ...REFLECTIONS, ...SIGN_PROMPTS].find(
-    (each) => each.id === id,
-  );
+  if (id.startsWith(REVIEW_PREFIX)) {
+    const entryId = id.slice(REVIEW_PREFIX.length);
+    const intention = intentionIn(
+      entries.filter((entry) => entry.id === entryId),
+    );
+    return intention && fromIntention(intention, true);
+  }
+  const prompt = promptById(id);
   if (prompt) return fromPrompt(prompt);
   const event = eventById(id);
   return event && fromEvent(event, hour12);

@@ -7,6 +7,7 @@ import {
 } from '@/helpers/time/wallTime';
 import type { DateRange } from '@/types/search';
 
+import { cycleOn } from './cycles';
 import { DATE_RULE } from './rules';
 
 export const presetRanges = (today: string): DateRange[] => {
@@ -21,12 +22,23 @@ export const presetRanges = (today: string): DateRange[] => {
     to: `${year}-12-31`,
   });
   const year = Number(today.slice(0, 4));
+  const cycle = cycleOn(today);
   return [
+    { label: 'This cycle', ...cycle },
+    { label: 'Last cycle', ...cycleOn(addDays(cycle.from, -1)) },
     ...[7, 30, 90].map(lastDays),
     wholeYear('This year', year),
     wholeYear('Last year', year - 1),
-  ];
+  ].map((range) => ({ ...range, isPreset: true }));
 };
+
+/** The range as it stands today. It is the same object unless its days have moved. */
+export const renewedRange = (range: DateRange, today: string): DateRange =>
+  (range.isPreset &&
+    presetRanges(today).find(
+      ({ label, from }) => label === range.label && from !== range.from,
+    )) ||
+  range;
 
 /** Either end may be empty, which leaves it open. */
 export const rangeProblem = (from: string, to: string): string | null => {

@@ -1,13 +1,17 @@
 import * as fc from 'fast-check';
 
-import { searchTerms } from '@/helpers/text/fold';
+import { markMatches } from '@/helpers/text/marks';
+import { parseQuery } from '@/helpers/text/terms';
 
 import { anyText, SEEDED } from '../../../test/support/arbitraries';
-import { excerptOf, markMatches } from './excerpt';
+import { excerptOf } from './excerpt';
+
+const excerpt = (body, terms) =>
+  excerptOf({ title: '', body, emotions: [] }, terms);
 
 const shown = (body, query) => {
-  const terms = searchTerms(query);
-  return markMatches(excerptOf(body, terms), terms)
+  const terms = parseQuery(query);
+  return markMatches(excerpt(body, terms), terms)
     .map(({ text, isMatch }) => (isMatch ? `[${text}]` : text))
     .join('');
 };
@@ -27,15 +31,13 @@ test.each([
 test('highlighting changes no text, and an excerpt breaks no character', () => {
   fc.assert(
     fc.property(anyText, anyText, (text, query) => {
-      const terms = searchTerms(query);
+      const terms = parseQuery(query);
       expect(
         markMatches(text, terms)
           .map((run) => run.text)
           .join(''),
       ).toBe(text);
-      expect(excerptOf(text.repeat(20) + query, terms).isWellFormed()).toBe(
-        true,
-      );
+      expect(excerpt(text.repeat(20) + query, terms).isWellFormed()).toBe(true);
     }),
     SEEDED,
   );

@@ -1,28 +1,30 @@
 import { firstIndex } from '@/helpers/firstIndex';
+import { promptsIn } from '@/helpers/inspiration/quoted';
 import { cleanCut, shorten } from '@/helpers/text/cut';
 import { fold } from '@/helpers/text/fold';
 import { onOneLine, ownWords, quotedLines } from '@/helpers/text/quotes';
+import { findTerm } from '@/helpers/text/terms';
+import type { Entry } from '@/types/entry';
+import type { Term } from '@/types/search';
+
+import { emotionsText } from './entries';
 
 const LENGTH = 180;
+const NAME_LENGTH = 60;
 const LEAD_IN = 22;
 /** For scripts written without spaces, whose characters are wider too. */
 const UNSPACED_LEAD_IN = 8;
 
-export interface TextRun {
-  text: string;
-  isMatch: boolean;
-}
-
-/** The text from just before its first match, or null when it has none. */
+/** The text from just before its most telling match, or null when it has none. */
 const fromFirstMatch = (
   text: string,
-  terms: readonly string[],
+  terms: readonly Term[],
 ): string | null => {
   const folded = terms.length ? fold(text) : '';
-  const first = Math.min(
-    ...terms.map((term) => folded.indexOf(term)).filter((at) => at >= 0),
-  );
-  if (first === Infinity) return null;
+  const first = terms
+    .map((term) => findTerm(folded, term))
+    .find(Boolean)?.start;
+  if (first === undefined) return null;
   // Folding changes lengths, so the match is traced back to the text as written.
   const at = firstIndex(
     text.length,
@@ -33,42 +35,26 @@ const fromFirstMatch = (
   return `…${text.slice(space < 0 ? cleanCut(text, at - UNSPACED_LEAD_IN) : space + 1)}`;
 };
 
-/** The writer's own words, from the first match on. A quote shows only if it alone matches, or is all there is. */
-export const excerptOf = (body: string, terms: readonly string[]): string => {
-  const own = ownWords(body);
-  const quoted = onOneLine(quotedLines(body).join(' '));
+/** The title, or else the name of a reflection in the entry. Empty when it has neither. */
+export const headlineOf = (entry: Entry): string =>
+  entry.title.trim() || (promptsIn(entry).reflections.at(0) ?? '');
+
+/** The writer's own words, from the first match on. Anything else shows only if it alone matches, or is all there is. */
+export const excerptOf = (entry: Entry, terms: readonly Term[]): string => {
+  const own = ownWords(entry.body);
+  const quoted = onOneLine(quotedLines(entry.body).join(' '));
+  const names = promptsIn(entry).reflections.filter(
+    (name) => name !== headlineOf(entry),
+  );
   return shorten(
     fromFirstMatch(own, terms) ??
+      fromFirstMatch(names.join(', '), terms) ??
       fromFirstMatch(quoted, terms) ??
-      (own || quoted),
+      (own || quoted || emotionsText(entry)),
     LENGTH,
   );
 };
 
-/** Splits a short text into what matches a term and what does not. */
-export const markMatches = (
-  text: string,
-  terms: readonly string[],
-): TextRun[] => {
-  if (!terms.length) return [{ text, isMatch: false }];
-  const letters = text.match(/[^]\p{M}*/gu) ?? [];
-  const forms = letters.map(fold);
-  const folded = forms.join('');
-  const runs: TextRun[] = [];
-  let offset = 0;
-  let matchEnd = 0;
-  letters.forEach((letter, index) => {
-    const start = offset;
-    for (; offset < start + forms[index].length; offset += 1) {
-      for (const term of terms) {
-        if (folded.startsWith(term, offset))
-          matchEnd = Math.max(matchEnd, offset + term.length);
-      }
-    }
-    const isMatch = start < matchEnd;
-    const last = runs.at(-1);
-    if (last?.isMatch === isMatch) last.text += letter;
-    else runs.push({ text: letter, isMatch });
-  });
-  return runs;
-};
+/** A few words to know an entry by. */
+export const shortNameOf = (entry: Entry): string =>
+  headlineOf(entry) || shorten(excerptOf(entry, []), NAME_LENGTH);

@@ -2,7 +2,7 @@ import { firstIndex } from '@/helpers/firstIndex';
 import { DAY, dayOf } from '@/helpers/time/wallTime';
 import type { Entry } from '@/types/entry';
 
-import { cycleOf, instantOf } from './entries';
+import { instantOf } from './entries';
 
 interface Timed {
   entry: Entry;
@@ -25,16 +25,25 @@ export const newestFirst = (entries: Iterable<Entry>): Entry[] =>
 export const withoutEntry = (entries: readonly Entry[], id: string): Entry[] =>
   entries.filter((entry) => entry.id !== id);
 
-export const withEntry = (entries: readonly Entry[], entry: Entry): Entry[] => {
-  const added = timed(entry);
-  const at = firstIndex(
+/** Where an entry is, or where it would go. */
+export const positionOf = (entries: readonly Entry[], entry: Entry): number => {
+  const sought = timed(entry);
+  return firstIndex(
     entries.length,
-    (index) => compare(timed(entries[index]), added) > 0,
+    (index) => compare(timed(entries[index]), sought) > 0,
   );
+};
+
+export const withEntry = (entries: readonly Entry[], entry: Entry): Entry[] => {
+  const at = positionOf(entries, entry);
   return entries.slice(0, at).concat(entry, entries.slice(at));
 };
 
-const firstBefore = (entries: readonly Entry[], instant: number): number =>
+/** The index of the latest entry before an instant. */
+export const firstBefore = (
+  entries: readonly Entry[],
+  instant: number,
+): number =>
   firstIndex(entries.length, (index) => instantOf(entries[index]) < instant);
 
 /** Those whose instant is in [from, to). */
@@ -56,13 +65,3 @@ export const entriesDated = (
     Date.parse(first) - DAY,
     Date.parse(last) + 2 * DAY,
   ).filter(({ entryAt }) => dayOf(entryAt) >= first && dayOf(entryAt) <= last);
-
-/** The latest entry of the same phase in an earlier lunar cycle. */
-export const lastTimeAtPhase = (
-  entries: readonly Entry[],
-  entry: Entry,
-): Entry | undefined =>
-  entriesBetween(entries, -Infinity, instantOf(entry)).find(
-    (other) =>
-      other.phaseName === entry.phaseName && cycleOf(other) < cycleOf(entry),
-  );

@@ -1,11 +1,17 @@
+import { promptsIn } from '@/helpers/inspiration/quoted';
 import { memoize } from '@/helpers/memoize';
 import { fold } from '@/helpers/text/fold';
-import { dayOf } from '@/helpers/time/wallTime';
+import { hasTerm, implies, termKey } from '@/helpers/text/terms';
 import type { Entry } from '@/types/entry';
 import type { Filters, Search } from '@/types/search';
 
+import { isWithin } from './cycles';
+
 export const searchableText = memoize(
-  ({ title, body }: Entry) => fold(`${title}\n${body}`),
+  (entry: Entry) =>
+    fold(
+      [entry.title, entry.body, ...promptsIn(entry).reflections].join('\n\n'),
+    ),
   new WeakMap(),
 );
 
@@ -21,13 +27,12 @@ export const matches = (
   entry: Entry,
   { terms, filters: { dates, emotions, phases, signs } }: Search,
 ): boolean =>
-  (!dates ||
-    (dayOf(entry.entryAt) >= dates.from && dayOf(entry.entryAt) <= dates.to)) &&
+  (!dates || isWithin(dates, entry.entryAt)) &&
   (!phases.length || phases.includes(entry.phaseName)) &&
   (!signs.length || signs.includes(entry.moonSign)) &&
   (!emotions.length ||
     entry.emotions.some(({ emotion }) => emotions.includes(emotion))) &&
-  terms.every((term) => searchableText(entry).includes(term));
+  terms.every((term) => hasTerm(searchableText(entry), term));
 
 /**
  * What is left to ask of the last search's results, as when a letter is added.
@@ -35,9 +40,18 @@ export const matches = (
  */
 export const remainderOf = (next: Search, last: Search): Search | null =>
   next.filters === last.filters &&
-  last.terms.every((term) => next.terms.some((other) => other.includes(term)))
+  last.terms.every((term) => implies(next.terms, term))
     ? {
         ...next,
-        terms: next.terms.filter((term) => !last.terms.includes(term)),
+        terms: next.terms.filter((term) => !implies(last.terms, term)),
       }
     : null;
+
+/** The same for two searches that ask the same, also once a preset's days have moved on. */
+export const searchKey = (search: Search | null): string | null =>
+  search &&
+  JSON.stringify({
+    ...search.filters,
+    dates: search.filters.dates?.label,
+    terms: search.terms.map(termKey),
+  });

@@ -31,6 +31,10 @@ export const passagesOf = (body: string): Passage[] => {
     .filter(({ text }) => text);
 };
 
+/** Each line that has text in it, which on screen is a paragraph. */
+export const paragraphsOf = (body: string): Passage[] =>
+  linesOf(body).flatMap(passagesOf);
+
 export const quotedLines = (body: string): string[] =>
   body.includes(MARK)
     ? linesOf(body)
@@ -60,18 +64,18 @@ export interface Question {
   next: number;
 }
 
-const QUOTE_LINE = new RegExp(`(^|[\\r\\n])(${MARK}[^\\r\\n]*)`, 'g');
-
-export const questionsIn = (body: string): Question[] => {
-  if (!body.includes(MARK)) return [];
-  const lines = Array.from(body.matchAll(QUOTE_LINE), (match) => ({
-    start: match.index + match[1].length,
-    line: match[2],
-  }));
-  return lines.map(({ start, line }, index) => {
-    const end = start + line.length;
-    const next = lines[index + 1]?.start ?? body.length;
-    const answer = body.slice(end, next).trim();
-    return { text: unquote(line).trim(), answer, start, end, next };
-  });
+const quoteStarts = (body: string): number[] => {
+  const starts: number[] = [];
+  for (let at = body.indexOf(MARK); at >= 0; at = body.indexOf(MARK, at + 1))
+    if (at === 0 || '\r\n'.includes(body[at - 1])) starts.push(at);
+  return starts;
 };
+
+export const questionsIn = (body: string): Question[] =>
+  quoteStarts(body).map((start, index, starts) => {
+    const next = starts[index + 1] ?? body.length;
+    const length = body.slice(start, next).search(/[\r\n]/);
+    const end = length < 0 ? next : start + length;
+    const text = unquote(body.slice(start, end)).trim();
+    return { text, answer: body.slice(end, next).trim(), start, end, next };
+  });

@@ -8,7 +8,7 @@ import { TodaysMoon } from '@/components/sky/TodaysMoon';
 import { WriteButton } from '@/components/WriteButton';
 import { lunarDetailsAt } from '@/helpers/sky/moon';
 import { formatDay } from '@/helpers/time/format';
-import { phoneDay } from '@/helpers/time/wallTime';
+import { phoneDay, phoneTime } from '@/helpers/time/wallTime';
 import { useIsShort, useIsWide } from '@/hooks/useLayout';
 import { useNow } from '@/hooks/useNow';
 import { useLocation } from '@/hooks/usePreferences';
@@ -17,6 +17,7 @@ import { SettingsButton } from '@/templates/settings/SettingsButton';
 import { RiseAndSet } from '@/templates/sky/RiseAndSet';
 
 import { ComingUp } from './ComingUp';
+import { JournalLinks } from './JournalLinks';
 import { SignCard } from './SignCard';
 
 export const Home = (): ReactElement => {
@@ -29,9 +30,10 @@ export const Home = (): ReactElement => {
 
   const restOfDay = (
     <>
+      <JournalLinks moment={{ ...moon, entryAt: phoneTime(now) }} />
       <SignCard moonSign={moon.moonSign} day={today} />
-      <RiseAndSet />
       <ComingUp now={now} />
+      <RiseAndSet />
     </>
   );
 

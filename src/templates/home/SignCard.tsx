@@ -12,7 +12,7 @@ interface SignCardProps {
 }
 
 export const SignCard = ({ moonSign, day }: SignCardProps): ReactElement => {
-  const { heading, prompt, advice } = useSignCard(moonSign, day);
+  const { heading, prompt, line } = useSignCard(moonSign, day);
   return (
     <View
       role="group"
@@ -24,9 +24,9 @@ export const SignCard = ({ moonSign, day }: SignCardProps): ReactElement => {
           {heading}
         </AppText>
         <AppText>{prompt.text}</AppText>
-        {advice ? (
+        {line ? (
           <AppText variant="caption" tone="muted">
-            {advice}
+            {line}
           </AppText>
         ) : null}
       </View>

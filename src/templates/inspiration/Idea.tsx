@@ -9,7 +9,7 @@ import type { Carriable } from '@/types/inspiration';
 
 interface IdeaProps extends Pick<
   IdeaCardProps,
-  'text' | 'steps' | 'notes' | 'glyph'
+  'text' | 'steps' | 'question' | 'notes' | 'glyph'
 > {
   carried: Carriable;
 }

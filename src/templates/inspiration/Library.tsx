@@ -8,11 +8,12 @@ import { PHASE_PROMPTS } from '@/content/prompts';
 import { REFLECTIONS } from '@/content/reflections';
 import { useDraftMoment } from '@/hooks/useDraft';
 
-import { NewMoonIdeas } from './NewMoonIdeas';
-import { PhaseGroups } from './PhaseGroups';
+import { IntentionIdea } from './IntentionIdea';
+import { PastIdeas } from './PastIdeas';
+import { PromptGroups } from './PromptGroups';
 import { SkyIdeas } from './SkyIdeas';
 
-const SEGMENTS = ['Prompts', 'Reflections', 'Sky'] as const;
+const SEGMENTS = ['Prompts', 'Reflections', 'Sky', 'Past'] as const;
 
 export const Library = memo(function Library(): ReactElement {
   const moment = useDraftMoment();
@@ -23,15 +24,24 @@ export const Library = memo(function Library(): ReactElement {
         <Segments names={SEGMENTS} chosen={segment} onChoose={setSegment} />
       </View>
       <Column key={segment + moment.phaseName} className="gap-2 px-4 pb-4">
-        {segment === 'Prompts' && <NewMoonIdeas moment={moment} />}
-        {segment === 'Sky' ? (
-          <SkyIdeas moment={moment} />
-        ) : (
-          <PhaseGroups
-            prompts={segment === 'Prompts' ? PHASE_PROMPTS : REFLECTIONS}
+        {(segment === 'Prompts' || segment === 'Past') && (
+          <IntentionIdea
+            moment={moment}
+            offersNewMoon={segment === 'Prompts'}
+          />
+        )}
+        {segment === 'Prompts' && (
+          <PromptGroups
+            hasThemes
+            prompts={PHASE_PROMPTS}
             ownPhase={moment.phaseName}
           />
         )}
+        {segment === 'Reflections' && (
+          <PromptGroups prompts={REFLECTIONS} ownPhase={moment.phaseName} />
+        )}
+        {segment === 'Sky' && <SkyIdeas moment={moment} />}
+        {segment === 'Past' && <PastIdeas moment={moment} />}
       </Column>
     </>
   );

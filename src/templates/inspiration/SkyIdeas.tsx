@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Heading } from '@/components/Heading';
 import { EventGlyph } from '@/components/sky/EventGlyph';
 import { fromEvent } from '@/helpers/inspiration/carriables';
+import { eventQuestion } from '@/helpers/inspiration/eventQuestion';
 import { instantOf } from '@/helpers/journal/entries';
 import { eventsBetween } from '@/helpers/sky/events';
 import { eventNote, eventTime } from '@/helpers/sky/eventText';
@@ -29,7 +30,7 @@ export const SkyIdeas = ({ moment }: SkyIdeasProps): ReactElement => {
   return (
     <>
       <Heading className="pt-1">{card.heading}</Heading>
-      <PromptIdea prompt={card.prompt} note={card.advice} />
+      <PromptIdea prompt={card.prompt} note={card.line} />
       <Heading className="pt-2">Around this date</Heading>
       {eventsBetween(instant - BEHIND, instant + AHEAD).map((event) => (
         <Idea
@@ -37,6 +38,7 @@ export const SkyIdeas = ({ moment }: SkyIdeasProps): ReactElement => {
           carried={fromEvent(event, hour12)}
           glyph={<EventGlyph event={event} size={24} />}
           text={event.name}
+          question={eventQuestion(event)}
           notes={[eventTime(event, hour12), eventNote(event, location)]}
         />
       ))}

@@ -1,16 +1,19 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useEffect, useState } from 'react';
 
 import { goBack } from '@/actions/navigation.actions';
 import { Column } from '@/components/Column';
 import { EmptyState } from '@/components/EmptyState';
+import { EntryPager } from '@/components/journal/EntryPager';
 import { Loading } from '@/components/Loading';
 import { SheetPanel } from '@/components/SheetPanel';
 import { useEntry } from '@/hooks/useEntry';
+import { useEntriesWithIds, useReader } from '@/hooks/useReader';
 import { useJournalStore } from '@/stores/journal.store';
+import { useReaderStore } from '@/stores/reader.store';
 
-import { EntryView } from './EntryView';
+import { EntryContent } from './EntryContent';
 import { JournalNotice } from './JournalNotice';
 
 const MissingEntry = (): ReactElement =>
@@ -26,28 +29,40 @@ const MissingEntry = (): ReactElement =>
     </Column>
   );
 
-export const EntrySheet = (): ReactElement => {
-  const { id } = useLocalSearchParams<{ id: string }>();
+interface ReaderSheetProps {
+  firstId: string;
+}
+
+const ReaderSheet = ({ firstId }: ReaderSheetProps): ReactElement => {
+  const [id, setId] = useState(firstId);
+  const list = useEntriesWithIds(
+    useReaderStore((state) => (state.id === firstId ? state.ids : undefined)),
+  );
   const entry = useEntry(id);
   // A deleted entry stays in sight while its sheet closes.
   const [shown, setShown] = useState(entry);
   if (entry && entry !== shown) setShown(entry);
   const isDeleted = !entry && shown?.id === id;
+  const reader = useReader(entry ?? shown, list, setId);
 
   useEffect(() => {
     if (isDeleted) goBack();
   }, [isDeleted]);
 
   return (
-    <SheetPanel title="Entry" hideTitle onClose={goBack}>
-      {shown?.id === id ? (
-        <EntryView
-          entry={shown}
-          onOpen={(other) => router.setParams({ id: other })}
-        />
-      ) : (
-        <MissingEntry />
-      )}
+    <SheetPanel
+      tall
+      hideTitle
+      title="Entry"
+      header={reader && <EntryPager reader={reader} />}
+      onClose={goBack}
+    >
+      {reader ? <EntryContent reader={reader} /> : <MissingEntry />}
     </SheetPanel>
   );
+};
+
+export const EntrySheet = (): ReactElement => {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <ReaderSheet key={id} firstId={id} />;
 };

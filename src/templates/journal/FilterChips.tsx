@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { changeFilters } from '@/actions/search.actions';
+import { changeFilters, runSearch } from '@/actions/search.actions';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
@@ -11,8 +11,10 @@ import { DateFilter } from '@/components/journal/DateFilter';
 import { Sheet } from '@/components/Sheet';
 import { phaseLabel } from '@/helpers/sky/moon';
 import { capitalise } from '@/helpers/text/words';
+import { phoneDay } from '@/helpers/time/wallTime';
 import { toggled } from '@/helpers/toggled';
 import { useFirstPaneWidth } from '@/hooks/useLayout';
+import { useNow } from '@/hooks/useNow';
 import { useSearchStore } from '@/stores/search.store';
 import { emotionColors } from '@/theme/colors';
 import { EMOTIONS } from '@/types/entry';
@@ -25,8 +27,8 @@ interface FilterChipProps {
   name: string;
   /** What is chosen, in words. */
   chosen: string[];
-  /** The choices, shown in a sheet. */
-  children: ReactNode;
+  /** The sheet's content, given what closes it. */
+  children: (close: () => void) => ReactNode;
 }
 
 const FilterChip = ({
@@ -49,29 +51,52 @@ const FilterChip = ({
       />
       {isOpen && (
         <Sheet title={name} onClose={close}>
-          <Column className="gap-3 px-4 pb-4">
-            {children}
-            <Button label="Done" onPress={close} />
-          </Column>
+          <Column className="gap-3 px-4 pb-4">{children(close)}</Column>
         </Sheet>
       )}
     </>
   );
 };
 
-export const FilterChips = (): ReactElement => {
-  const { dates, emotions, phases, signs } = useSearchStore(
-    ({ filters }) => filters,
-  );
+interface ChoicesChipProps extends Omit<FilterChipProps, 'children'> {
+  children: ReactNode;
+}
+
+const ChoicesChip = ({ children, ...rest }: ChoicesChipProps): ReactElement => (
+  <FilterChip {...rest}>
+    {(close) => (
+      <>
+        {children}
+        <Button label="Done" onPress={close} />
+      </>
+    )}
+  </FilterChip>
+);
+
+const DatesChip = (): ReactElement => {
+  const dates = useSearchStore(({ filters }) => filters.dates);
+  const today = phoneDay(useNow());
+  // A preset's days move on at midnight.
+  useEffect(() => void runSearch(), [today]);
   return (
-    <ChipRow>
-      <FilterChip name="Dates" chosen={dates ? [dates.label] : []}>
+    <FilterChip name="Dates" chosen={dates ? [dates.label] : []}>
+      {(close) => (
         <DateFilter
           dates={dates}
           onChange={(range) => changeFilters({ dates: range })}
+          onDone={close}
         />
-      </FilterChip>
-      <FilterChip name="Emotion" chosen={emotions.map(capitalise)}>
+      )}
+    </FilterChip>
+  );
+};
+
+export const FilterChips = (): ReactElement => {
+  const { emotions, phases, signs } = useSearchStore(({ filters }) => filters);
+  return (
+    <ChipRow>
+      <DatesChip />
+      <ChoicesChip name="Emotion" chosen={emotions.map(capitalise)}>
         <Choices
           values={EMOTIONS}
           chosen={emotions}
@@ -81,22 +106,22 @@ export const FilterChips = (): ReactElement => {
             changeFilters({ emotions: toggled(emotions, value) })
           }
         />
-      </FilterChip>
-      <FilterChip name="Phase" chosen={phases.map(phaseLabel)}>
+      </ChoicesChip>
+      <ChoicesChip name="Phase" chosen={phases.map(phaseLabel)}>
         <Choices
           values={PHASE_NAMES}
           chosen={phases}
           labelOf={phaseLabel}
           onPress={(value) => changeFilters({ phases: toggled(phases, value) })}
         />
-      </FilterChip>
-      <FilterChip name="Sign" chosen={signs}>
+      </ChoicesChip>
+      <ChoicesChip name="Sign" chosen={signs}>
         <Choices
           values={ZODIAC_SIGNS}
           chosen={signs}
           onPress={(value) => changeFilters({ signs: toggled(signs, value) })}
         />
-      </FilterChip>
+      </ChoicesChip>
     </ChipRow>
   );
 };

@@ -1,36 +1,28 @@
 import type { ReactElement } from 'react';
-import { useDeferredValue } from 'react';
-import { View } from 'react-native';
+import { memo } from 'react';
 
 import { openEditor } from '@/actions/navigation.actions';
-import { clearSearch } from '@/actions/search.actions';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Column';
 import { EmptyState } from '@/components/EmptyState';
-import { EntryList } from '@/components/journal/EntryList';
 import { Loading } from '@/components/Loading';
 import { WriteButton } from '@/components/WriteButton';
 import { isIncomplete } from '@/helpers/journal/reading';
-import { countEntries } from '@/helpers/text/words';
 import { useDraftsStore } from '@/stores/drafts.store';
 import { useJournalStore } from '@/stores/journal.store';
-import { useSearchStore } from '@/stores/search.store';
 
-import { DraftRows } from './DraftRows';
 import { JournalNotice } from './JournalNotice';
+import type { JournalRowsProps } from './JournalRows';
+import { JournalRows } from './JournalRows';
+import { ResultCount } from './ResultCount';
 
-interface JournalListProps {
-  selectedId: string | null;
-  onOpen: (id: string) => void;
-}
-
-export const JournalList = (props: JournalListProps): ReactElement => {
+export const JournalList = memo(function JournalList(
+  props: Omit<JournalRowsProps, 'header'>,
+): ReactElement {
+  const { found } = props;
   const all = useJournalStore(({ entries }) => entries);
   const isLoading = useJournalStore(({ status }) => status === 'loading');
   const hasGaps = useJournalStore(isIncomplete);
-  // The letter shows in the search box before the rows are redrawn.
-  const found = useDeferredValue(useSearchStore((state) => state.found));
   const hasDrafts = useDraftsStore(({ drafts }) => drafts.length > 0) && !found;
 
   const entries = found?.entries ?? all;
@@ -52,29 +44,12 @@ export const JournalList = (props: JournalListProps): ReactElement => {
   }
   return (
     <>
-      {found && (
-        <View className="-mt-2 flex-row items-center justify-between gap-3 px-4">
-          <AppText
-            aria-live="polite"
-            variant="small"
-            tone="muted"
-            className="shrink"
-          >
-            {countEntries(entries.length) + (isUnfinished ? ' so far' : '')}
-          </AppText>
-          <Button kind="link" label="Clear" onPress={clearSearch} />
-        </View>
-      )}
-      <EntryList
+      {found && <ResultCount count={entries.length} isPartial={isUnfinished} />}
+      <JournalRows
         {...props}
-        hasMonths
-        entries={entries}
-        terms={found?.terms}
-        subject={found && JSON.stringify([found.terms, found.filters])}
         header={
           <>
             <JournalNotice />
-            {hasDrafts && <DraftRows />}
             {!entries.length && isUnfinished && (
               <Loading label="Reading your journal" />
             )}
@@ -90,4 +65,4 @@ export const JournalList = (props: JournalListProps): ReactElement => {
       <WriteButton onPress={openEditor} />
     </>
   );
-};
+});

@@ -1,0 +1,70 @@
+import type { Term } from '@/types/search';
+
+import { fold } from './fold';
+
+export interface Span {
+  start: number;
+  end: number;
+}
+
+// Thai, Lao, Tibetan, Burmese, Khmer, kana and Han, which put no spaces between words.
+const UNSPACED =
+  '[\\u0e00-\\u109f\\u1780-\\u17ff\\u3000-\\u30ff\\u3400-\\u9fff\\u{20000}-\\u{3ffff}]';
+const WORD_CHARACTER = `(?!${UNSPACED})[\\p{L}\\p{N}\\p{M}]`;
+const WORD_EDGE = `(?!(?<=${WORD_CHARACTER})${WORD_CHARACTER})`;
+/** White space short of an empty line. */
+const GAP = '(?![^\\S\\n]*\\n\\s*\\n)\\s+';
+
+const escapeRegExp = (text: string): string =>
+  text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+
+const phraseOf = (words: string[]): Term => ({
+  word: words[0],
+  phrase: new RegExp(
+    WORD_EDGE + words.map(escapeRegExp).join(GAP) + WORD_EDGE,
+    'uy',
+  ),
+});
+
+export const termKey = ({ word, phrase }: Term): string =>
+  phrase?.source ?? word;
+
+/**
+ * Each run in double quotation marks is a term, and then each other word, the
+ * longest first. An unclosed mark runs to the end.
+ */
+export const parseQuery = (query: string): Term[] =>
+  fold(query)
+    .split('"')
+    .flatMap((part, index) => {
+      const words = part.match(/\S+/g);
+      if (!words) return [];
+      return index % 2 ? phraseOf(words) : words.map((word) => ({ word }));
+    })
+    .sort((a, b) => termKey(b).length - termKey(a).length);
+
+/** A term's first match in folded text, from an offset on. */
+export const findTerm = (
+  folded: string,
+  { word, phrase }: Term,
+  from = 0,
+): Span | null => {
+  let start = folded.indexOf(word, from);
+  for (; start >= 0; start = folded.indexOf(word, start + 1)) {
+    if (!phrase) return { start, end: start + word.length };
+    phrase.lastIndex = start;
+    if (phrase.test(folded)) return { start, end: phrase.lastIndex };
+  }
+  return null;
+};
+
+export const hasTerm = (folded: string, term: Term): boolean =>
+  term.phrase ? findTerm(folded, term) !== null : folded.includes(term.word);
+
+/** Whether any text that has all these terms is sure to have the other. */
+export const implies = (terms: readonly Term[], other: Term): boolean =>
+  terms.some(({ word, phrase }) =>
+    other.phrase
+      ? phrase?.source === other.phrase.source
+      : word.includes(other.word),
+  );
