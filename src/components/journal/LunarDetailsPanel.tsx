@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Moon } from '@/components/moon/Moon';
 import { eventsOn, lunarLines } from '@/helpers/journal/skyDetails';
 import { phaseLabel } from '@/helpers/sky/moon';
 import type { Moment } from '@/types/entry';
+
+const ROOMY_FROM = 360;
 
 interface LunarDetailsPanelProps {
   moment: Moment;
@@ -15,18 +17,24 @@ interface LunarDetailsPanelProps {
 export const LunarDetailsPanel = memo(function LunarDetailsPanel({
   moment,
 }: LunarDetailsPanelProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < ROOMY_FROM;
+  const variant = isNarrow ? 'caption' : 'small';
   return (
-    <View className="flex-row items-center gap-4">
-      <Moon phaseAngle={moment.phaseAngle} size={80} />
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
+      <Moon phaseAngle={moment.phaseAngle} size={isNarrow ? 64 : 80} />
+      {/* Large text goes below the Moon. A browser tells its text size only through `rem`. */}
+      <View
+        className={`flex-1 web:min-w-[11rem] ${fontScale > 1.3 ? 'min-w-full' : ''}`}
+      >
         <AppText variant="label">{phaseLabel(moment.phaseName)}</AppText>
         {lunarLines(moment).map((line) => (
-          <AppText key={line} variant="small" tone="muted">
+          <AppText key={line} variant={variant} tone="muted">
             {line}
           </AppText>
         ))}
         {eventsOn(moment).map(({ id, name, type }) => (
-          <AppText key={id} variant="small" tone="quote">
+          <AppText key={id} variant={variant} tone="quote">
             {type === 'meteor_shower' ? `Peak of the ${name}` : name}
           </AppText>
         ))}

@@ -11,8 +11,6 @@ import { eventQuestion } from './eventQuestion';
 import { intentionIn, intentionLeadIn } from './intention';
 import { promptById } from './quoted';
 
-const REVIEW_PREFIX = 'review-';
-
 export const fromPrompt = ({ id, text, steps }: Prompt): Carriable => ({
   id,
   kind: steps ? 'reflection' : 'prompt',
@@ -48,8 +46,7 @@ export const fromIntention = (
   );
 
 /** The id by which a route asks to review an intention. */
-export const reviewId = ({ entry }: Intention): string =>
-  REVIEW_PREFIX + entry.id;
+export const reviewId = ({ entry }: Intention): string => `review-${entry.id}`;
 
 /** Null for any text that is not the id of a prompt, reflection, event or review. */
 export const carriableById = (
@@ -57,8 +54,8 @@ export const carriableById = (
   hour12: boolean,
   entries: readonly Entry[] = [],
 ): Carriable | null => {
-  if (id.startsWith(REVIEW_PREFIX)) {
-    const entryId = id.slice(REVIEW_PREFIX.length);
+  const entryId = /^review-(.+)/.exec(id)?.[1];
+  if (entryId) {
     const intention = intentionIn(
       entries.filter((entry) => entry.id === entryId),
     );

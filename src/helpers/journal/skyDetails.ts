@@ -13,7 +13,7 @@ import { instantOf } from './entries';
 /** The lines under the name of an entry's phase. */
 export const lunarLines = (moment: Moment): string[] => [
   `${formatShare(moment.illumination)} illuminated · Moon in ${moment.moonSign}`,
-  `Day ${dayOfCycle(moment.entryAt)} of the cycle · ${formatNumber(moonDistanceAt(instantOf(moment)))} km`,
+  `Day ${dayOfCycle(moment.entryAt)} of the cycle · ${formatNumber(moonDistanceAt(instantOf(moment)))}\u00a0km`,
   nearestPhaseText(instantOf(moment)),
 ];
 

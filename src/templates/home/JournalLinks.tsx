@@ -32,11 +32,11 @@ const JournalLink = ({
     className="flex-row items-center gap-3 rounded-lg px-3.5 py-2"
   >
     <Icon name={icon} size={20} tone="link" />
-    <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1">
+    <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
       <AppText className="shrink">{label}</AppText>
       {date && (
         <AppText variant="caption" tone="muted" className="shrink">
-          {`· ${date}`}
+          {date}
         </AppText>
       )}
     </View>

@@ -20,8 +20,8 @@ import type { Term } from '@/types/search';
 import { EntryActions } from './EntryActions';
 import { LastTimeLink } from './LastTimeLink';
 
-/** How far down a match is brought to, as a share of the window's height. */
-const MATCH_DEPTH = 0.35;
+/** A match lower than this share of the window is scrolled up, to half that depth. */
+const LOWEST_MATCH = 0.5;
 
 interface EntryContentProps {
   reader: Reader;
@@ -36,7 +36,7 @@ const OneEntry = ({
   isPane,
 }: EntryContentProps): ReactElement => {
   const hour12 = useHour12();
-  const depth = useWindowDimensions().height * MATCH_DEPTH;
+  const lowest = useWindowDimensions().height * LOWEST_MATCH;
   const swipe = useSwipeSideways(goEarlier, goLater);
   const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -48,7 +48,7 @@ const OneEntry = ({
       if (!content.current) return resolve();
       anchor.measureLayout(content.current, (_x, y, _width, height) => {
         scrollView.current?.scrollTo({
-          y: Math.max(0, y + height - depth),
+          y: y + height > lowest ? y + height - lowest / 2 : 0,
           animated: false,
         });
         resolve();
