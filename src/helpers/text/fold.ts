@@ -70,7 +70,3 @@ const FOLDING_UNIT = new RegExp(
 
 export const foldingUnits = (text: string): string[] =>
   text.match(FOLDING_UNIT) ?? [];
-
-/** The folded words of a text. */
-export const searchTerms = (query: string): string[] =>
-  fold(query).match(/\S+/g) ?? [];
