@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Dot } from '@/components/Dot';
 import { Moon } from '@/components/moon/Moon';
 import { Touch } from '@/components/Touch';
-import { excerptOf, headlineOf } from '@/helpers/journal/excerpt';
+import { headlineOf, previewOf } from '@/helpers/journal/excerpt';
 import { phaseLabel } from '@/helpers/sky/moon';
 import { capitalise } from '@/helpers/text/words';
 import { formatDay } from '@/helpers/time/format';
@@ -42,7 +42,7 @@ export const EntryRow = memo(function EntryRow({
 }: EntryRowProps): ReactElement {
   const { id, entryAt, phaseAngle, phaseName, moonSign } = entry;
   const headline = headlineOf(entry);
-  const excerpt = excerptOf(entry, terms) || (headline ? '' : placeholder);
+  const excerpt = previewOf(entry, terms) || (headline ? '' : placeholder);
   const named = entry.emotions.filter(
     ({ emotion, primary }) => primary || emotions.includes(emotion),
   );

@@ -6,12 +6,9 @@ import { parseQuery } from '@/helpers/text/terms';
 import { anyText, SEEDED } from '../../../test/support/arbitraries';
 import { excerptOf } from './excerpt';
 
-const excerpt = (body, terms) =>
-  excerptOf({ title: '', body, emotions: [] }, terms);
-
 const shown = (body, query) => {
   const terms = parseQuery(query);
-  return markMatches(excerpt(body, terms), terms)
+  return markMatches(excerptOf(body, terms), terms)
     .map(({ text, isMatch }) => (isMatch ? `[${text}]` : text))
     .join('');
 };
@@ -37,7 +34,9 @@ test('highlighting changes no text, and an excerpt breaks no character', () => {
           .map((run) => run.text)
           .join(''),
       ).toBe(text);
-      expect(excerpt(text.repeat(20) + query, terms).isWellFormed()).toBe(true);
+      expect(excerptOf(text.repeat(20) + query, terms).isWellFormed()).toBe(
+        true,
+      );
     }),
     SEEDED,
   );

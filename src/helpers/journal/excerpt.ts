@@ -40,21 +40,30 @@ export const headlineOf = (entry: Entry): string =>
   entry.title.trim() || (promptsIn(entry).reflections.at(0) ?? '');
 
 /** The writer's own words, from the first match on. Anything else shows only if it alone matches, or is all there is. */
-export const excerptOf = (entry: Entry, terms: readonly Term[]): string => {
-  const own = ownWords(entry.body);
-  const quoted = onOneLine(quotedLines(entry.body).join(' '));
-  const names = promptsIn(entry).reflections.filter(
-    (name) => name !== headlineOf(entry),
-  );
+export const excerptOf = (
+  body: string,
+  terms: readonly Term[],
+  reflections: readonly string[] = [],
+): string => {
+  const own = ownWords(body);
+  const quoted = onOneLine(quotedLines(body).join(' '));
   return shorten(
     fromFirstMatch(own, terms) ??
-      fromFirstMatch(names.join(', '), terms) ??
+      fromFirstMatch(reflections.join(', '), terms) ??
       fromFirstMatch(quoted, terms) ??
-      (own || quoted || emotionsText(entry)),
+      (own || quoted),
     LENGTH,
   );
 };
 
+/** What a row shows under its headline. */
+export const previewOf = (entry: Entry, terms: readonly Term[]): string =>
+  excerptOf(
+    entry.body,
+    terms,
+    promptsIn(entry).reflections.filter((name) => name !== headlineOf(entry)),
+  ) || emotionsText(entry);
+
 /** A few words to know an entry by. */
 export const shortNameOf = (entry: Entry): string =>
-  headlineOf(entry) || shorten(excerptOf(entry, []), NAME_LENGTH);
+  headlineOf(entry) || shorten(previewOf(entry, []), NAME_LENGTH);
