@@ -6,6 +6,7 @@ import {
   openApp,
   PHONE,
   readStored,
+  setVisibility,
   starting,
   tab,
   TABLET,
@@ -90,4 +91,21 @@ test('on a tablet the Wheel fills the larger pane, whole', async ({ page }) => {
   const left = await button(page, 'Last Quarter entries').boundingBox();
   const right = await button(page, 'First Quarter entries').boundingBox();
   expect(right.x + right.width - left.x).toBeGreaterThan(TABLET.width / 2);
+});
+
+test.describe('with the zone free to change', () => {
+  test.use({ timezoneId: '' });
+
+  test('an open Calendar follows it', async ({ page }) => {
+    const browser = await page.context().newCDPSession(page);
+    const moveTo = (timezoneId) =>
+      browser.send('Emulation.setTimezoneOverride', { timezoneId });
+    await moveTo('Europe/Lisbon');
+    await openApp(page, { url: '/calendar' });
+    await expect(starting(page, 'Friday 22 January, exact')).toBeVisible();
+
+    await moveTo('Pacific/Auckland');
+    await setVisibility(page, 'visible');
+    await expect(starting(page, 'Saturday 23 January, exact')).toBeVisible();
+  });
 });

@@ -1,6 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { button, buttons, openApp, press, resize, sees, wait } from './support/app';
+import {
+  button,
+  buttons,
+  openApp,
+  press,
+  resize,
+  sees,
+  wait,
+} from './support/app';
 import { aDraft, anEntry, entriesAt, feeling } from './support/fixtures';
 import { dotsOnWheel } from './support/wheel';
 
@@ -131,7 +139,7 @@ test('a card is led by the phase with the most entries behind it, and names the 
   ]);
   expect(buttons(/recorded most/)).toEqual([
     expect.stringMatching(
-      /^Calm recorded most around New Moon 28 of 36 .* Also around Full Moon \(4 of 5\)\.$/,
+      /^Calm recorded most around New Moon 28 of 36 .* Also around Full Moon \(4\sof\s5\)\.$/,
     ),
   ]);
 });

@@ -42,7 +42,7 @@ export const InsightCard = ({
   const alsoAround = others
     .map(
       ({ name, counts, size }) =>
-        `${phaseLabel(name)} (${formatNumber(counts[emotion])} of ${formatNumber(size)})`,
+        `${phaseLabel(name)} (${formatNumber(counts[emotion])}\u00a0of\u00a0${formatNumber(size)})`,
     )
     .join(' and ');
   return (

@@ -18,8 +18,8 @@ import { EMOTIONS } from '@/types/entry';
 const LARGEST = 680;
 /** A low window scrolls rather than shrink the Wheel below this. */
 const SMALLEST = 360;
-/** The height of the header, segments and time frames. */
-const ABOVE = 200;
+/** Room for the controls above, and a glimpse of those below. */
+const CONTROLS_HEIGHT = 250;
 
 interface WheelViewProps extends Pick<
   ComponentProps<typeof Wheel>,
@@ -39,7 +39,7 @@ export const WheelView = ({
   const size = Math.min(
     LARGEST,
     useChartPaneWidth() - 16,
-    Math.max(SMALLEST, height - ABOVE),
+    Math.max(SMALLEST, height - CONTROLS_HEIGHT),
   );
   return (
     <View className="gap-1">

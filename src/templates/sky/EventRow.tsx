@@ -32,6 +32,7 @@ export const EventRow = ({
   const when = eventWhen(event, useHour12(), datePattern, today);
   // Rise and set times nearby are on the Location's clock.
   const needsZone = location && hasOtherClock(location, zone, event.peak);
+  const isLinkBelow = hasLinkBelow || needsZone;
   const note = eventNote(event, location);
   return (
     <View role="group" aria-label={event.name} className="flex-row gap-3">
@@ -46,14 +47,14 @@ export const EventRow = ({
               {needsZone ? `${when}, ${zoneLabel(zone)} time` : when}
             </AppText>
           </View>
-          {!hasLinkBelow && <WriteAbout id={event.id} />}
+          {!isLinkBelow && <WriteAbout id={event.id} />}
         </View>
         {note && (
           <AppText variant="caption" tone="muted">
             {note}
           </AppText>
         )}
-        {hasLinkBelow && (
+        {isLinkBelow && (
           <View className="-my-2">
             <WriteAbout id={event.id} />
           </View>
