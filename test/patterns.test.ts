@@ -239,3 +239,19 @@ test('a tablet’s Wheel is half as large again as a phone’s', async () => {
   await resize(1024, 768);
   expect(chartWidth()).toBeGreaterThan(1.5 * onPhone);
 });
+
+test('Earlier and Later keep to the Wheel list that an entry was opened from', async () => {
+  const full = entriesAt('Full', 2).map((entry, index) => ({
+    ...entry,
+    title: `Bright ${index}`,
+  }));
+  await openApp({
+    url: '/patterns',
+    entries: [...full, ...entriesAt('New', 3)],
+  });
+  await press('Full Moon entries');
+  await press(/^Bright 0/);
+  await press('Earlier');
+  expect(sees('Bright 1')).toBe(true);
+  expect(button('Earlier')).toBeDisabled();
+});

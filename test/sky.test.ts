@@ -13,7 +13,7 @@ import {
   wait,
 } from './support/app';
 import { disk } from './support/disk';
-import { LISBON } from './support/fixtures';
+import { anEntry, LISBON } from './support/fixtures';
 import { pick } from './support/pickers';
 import { zoneSetting } from './support/zone';
 
@@ -282,4 +282,17 @@ test('only a day up to today can be written for', async () => {
 test('a stored zone that the tables lack asks for the location again', async () => {
   await openApp({ settings: { location: { ...LISBON, tz: 'Mars/Olympus' } } });
   expect(buttons(/^Set location/)).toHaveLength(1);
+});
+
+test('Earlier and Later keep to the day that an entry was opened from', async () => {
+  const entries = ['15T21', '16T09', '16T21', '17T21'].map((time) =>
+    anEntry({ title: time, entryAt: `2027-01-${time}:00:00+00:00` }),
+  );
+  await openApp({ url: '/calendar', entries });
+  await press(/^Saturday 16 January/);
+  await press(/^16T21/);
+  expect(button('Later')).toBeDisabled();
+  await press('Earlier');
+  expect(sees('16T09')).toBe(true);
+  expect(button('Earlier')).toBeDisabled();
 });

@@ -54,9 +54,9 @@ test('an open Calendar moves its phases to the new zone’s days', async () => {
   expect(buttons(/exact/)).toEqual(['8', '16', '23', '29']);
 
   await press('Year', 'tab');
-  expect(sees('Sat 23, 01:18')).toBe(true);
+  expect(sees('Sat 23 Jan, 01:18')).toBe(true);
   await flyTo('Europe/Lisbon');
-  expect(sees('Fri 22, 12:18')).toBe(true);
+  expect(sees('Fri 22 Jan, 12:18')).toBe(true);
 });
 
 test.each([

@@ -24,6 +24,8 @@ import { showToast } from './toast.actions';
 /** iOS drops all but the soonest 64. */
 const MOST_PENDING = Platform.OS === 'ios' ? 64 : Infinity;
 
+const FIRST_REMINDER_TIME = '21:00';
+
 const { getState, setState } = useRemindersStore;
 
 const currentPlan = (): Reminder[] =>
@@ -66,6 +68,20 @@ export const replanReminders = async (): Promise<void> => {
     logAndReturn('reminders.plan', true),
   );
   setState({ hasFailed });
+};
+
+export const toggleDailyReminder = async (): Promise<void> => {
+  await changePreferences(({ settings, lastReminderTime }) => {
+    const time =
+      settings.reminderTime ?? lastReminderTime ?? FIRST_REMINDER_TIME;
+    return {
+      settings: {
+        ...settings,
+        reminderTime: settings.reminderTime ? null : time,
+      },
+      lastReminderTime: time,
+    };
+  });
 };
 
 export const toggleSkyAlert = async (type: SkyEventType): Promise<void> => {

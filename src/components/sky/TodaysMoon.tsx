@@ -33,7 +33,7 @@ export const TodaysMoon = ({
           {phaseLabel(moon.phaseName)}
         </Heading>
         <AppText variant="small" tone="muted" className="text-center">
-          {countdownText(now, moon.phaseName)}
+          {countdownText(now)}
         </AppText>
       </View>
       <View className="w-full flex-row flex-wrap gap-2">

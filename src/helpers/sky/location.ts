@@ -78,7 +78,4 @@ export const hasOtherClock = (
   { tz }: Location,
   phoneZone: string,
   instant: number,
-): boolean =>
-  tz !== phoneZone &&
-  isKnownZone(tz) &&
-  zoneTime(instant, tz) !== phoneTime(instant);
+): boolean => tz !== phoneZone && zoneTime(instant, tz) !== phoneTime(instant);

@@ -3,7 +3,13 @@ import { formatSpan } from '@/helpers/time/format';
 import { MINUTE } from '@/helpers/time/wallTime';
 import type { LunarDetails, PhaseName } from '@/types/sky';
 
-import { nearestMajorPhase, nextMajorPhase, phaseLabel } from './moon';
+import {
+  nearestMajorPhase,
+  nextMajorPhase,
+  phaseAngleAt,
+  phaseLabel,
+  phaseNameOf,
+} from './moon';
 
 /** `Waxing Gibbous · 82% · Gemini` */
 export const moonSummary = ({
@@ -30,10 +36,10 @@ const EXACT_WORDS: Partial<Record<PhaseName, string>> = {
 };
 
 /** `Full Moon in 3 d 15 h`, or `Exactly full in 8 h` once the phase already has that name. */
-export const countdownText = (now: number, current: PhaseName): string => {
+export const countdownText = (now: number): string => {
   const { phaseName, at } = nextMajorPhase(now);
   const subject =
-    phaseName === current
+    phaseName === phaseNameOf(phaseAngleAt(now))
       ? `Exactly ${EXACT_WORDS[phaseName] ?? 'half lit'}`
       : phaseLabel(phaseName);
   return `${subject} in ${formatSpan(at - now)}`;

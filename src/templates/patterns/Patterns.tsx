@@ -99,7 +99,7 @@ export const Patterns = (): ReactElement => {
       }
       second={
         selected ? (
-          <EntryView isPane entry={selected} ids={ids} onOpen={select} />
+          <EntryView entry={selected} ids={ids} onOpen={select} />
         ) : (
           <PaneHint text="Choose a dot, a Moon or a card, and its entries open here." />
         )

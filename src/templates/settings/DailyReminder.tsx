@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { changeSettings } from '@/actions/preferences.actions';
+import { toggleDailyReminder } from '@/actions/reminders.actions';
 import { PickerField } from '@/components/PickerField';
 import { Row } from '@/components/Row';
 import { useStoredField } from '@/hooks/useStoredField';
 import { usePreferencesStore } from '@/stores/preferences.store';
-
-const FIRST_TIME = '21:00';
 
 export const DailyReminder = (): ReactElement => {
   const time = usePreferencesStore(({ settings }) => settings.reminderTime);
@@ -20,9 +19,7 @@ export const DailyReminder = (): ReactElement => {
         label="Daily reminder"
         detail="Skipped once you have written that day"
         isOn={time !== null}
-        onPress={() =>
-          changeSettings({ reminderTime: time ? null : FIRST_TIME })
-        }
+        onPress={toggleDailyReminder}
       />
       {time && (
         <PickerField

@@ -9,7 +9,7 @@ import { hasOtherClock } from '@/helpers/sky/location';
 import { skyDayAt } from '@/helpers/sky/riseSet';
 import { formatDay } from '@/helpers/time/format';
 import { dayOf } from '@/helpers/time/wallTime';
-import { isKnownZone, zoneLabel, zoneTime } from '@/helpers/time/zones';
+import { zoneLabel, zoneTime } from '@/helpers/time/zones';
 import { useNow } from '@/hooks/useNow';
 import { usePhoneZone } from '@/hooks/usePhoneZone';
 import { useLocation } from '@/hooks/usePreferences';
@@ -47,11 +47,10 @@ const Times = ({ location, ...props }: TimesProps): ReactElement => {
 };
 
 export const RiseAndSet = ({ day }: RiseAndSetProps): ReactElement => {
-  const stored = useLocation();
+  const location = useLocation();
   const [isChoosing, setChoosing] = useState(false);
   // The zone data and the searches wait until the rest of the screen is drawn.
   const isDue = useDeferredValue(true, false);
-  const location = stored && (!isDue || isKnownZone(stored.tz)) ? stored : null;
   return (
     <View className="rounded-lg border border-line px-4 py-1">
       {location && (
