@@ -3,7 +3,7 @@ import type { Config } from 'tailwindcss';
 import defaults from 'tailwindcss/defaultTheme';
 
 import { colors } from './src/theme/colors';
-import { READING_WIDTH } from './src/theme/sizes';
+import { DIALOG_WIDTH, READING_WIDTH } from './src/theme/sizes';
 
 // In pixels, so that large text grows only the text, as it does on a phone.
 const spacing = Object.fromEntries(
@@ -23,7 +23,7 @@ export default {
     extend: {
       colors,
       fontSize: { entry: ['1.0625rem', '1.647rem'] },
-      maxWidth: { reading: `${READING_WIDTH}px`, dialog: '400px' },
+      maxWidth: { reading: `${READING_WIDTH}px`, dialog: `${DIALOG_WIDTH}px` },
     },
   },
 } satisfies Config;

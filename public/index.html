@@ -26,6 +26,9 @@
       #root {
         display: flex;
       }
+      ::highlight(quote) {
+        color: #bcd6ad;
+      }
       :focus-visible {
         outline: 2px solid #4ade80;
         outline-offset: -2px;

@@ -61,7 +61,7 @@ test('up to three emotions are kept, the first primary until another is starred'
 });
 
 test.each([
-  ['white space', 'Title', ' \n ', /cannot be empty/],
+  ['white space', 'Title', ' \n ', /needs more than a title/],
   [
     'a long title',
     't'.repeat(123),

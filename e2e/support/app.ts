@@ -26,6 +26,7 @@ export const test = base.extend({
 
 export { expect };
 
+export const NARROW = { width: 320, height: 568 };
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1024, height: 768 };
 
@@ -52,6 +53,25 @@ export const tab = (scope, name) =>
 
 export const starting = (scope, name) =>
   scope.getByRole('button', { name: new RegExp(`^${name}`) });
+
+/** Taps one spot several times, as fast as a thumb does, whatever comes to lie there. */
+export const tapTimes = async (control, times, gap = 130) => {
+  await control.tap({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
+  const session = await control.page().context().newCDPSession(control.page());
+  const touch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const sent = [];
+  // Nothing waits for the app, as a thumb does not.
+  for (let count = 0; count < times; count += 1) {
+    sent.push(
+      touch('touchStart', [{ x: x + width / 2 + count, y: y + height / 2 }]),
+      touch('touchEnd', []),
+    );
+    await new Promise((resolve) => setTimeout(resolve, gap));
+  }
+  await Promise.all(sent);
+};
 
 /** The text of the file that a button gives. */
 export const download = async (page, name) => {

@@ -82,3 +82,23 @@ export const carry = async (page, text = PROMPT.text) => {
     await inspire(page);
   await button(page, text).click();
 };
+
+/** Checks that the caret's line, and the quote above it, lie within the field. */
+export const expectQuestionInView = (page) =>
+  expect
+    .poll(() =>
+      body(page).evaluate((field) => {
+        const { value, selectionEnd } = field;
+        const start = value.lastIndexOf('\n> ', selectionEnd) + 1;
+        const end = value.indexOf('\n', start);
+        const quote = field
+          .createValueRange(start, end)
+          .getBoundingClientRect();
+        const lines = value.slice(end, selectionEnd).split('\n').length - 1;
+        const caretBottom =
+          quote.bottom + lines * parseFloat(getComputedStyle(field).lineHeight);
+        const { top, bottom } = field.getBoundingClientRect();
+        return { above: quote.top < top - 1, below: caretBottom > bottom + 1 };
+      }),
+    )
+    .toEqual({ above: false, below: false });

@@ -5,7 +5,6 @@ import { removeExportedFiles } from '@/services/files.service';
 import { logAndReturn } from '@/services/log.service';
 import { yieldToUi } from '@/services/scheduler.service';
 import { refreshSnapshot } from '@/services/snapshot.service';
-import { ignoreStrayClicks } from '@/services/system.service';
 import { useJournalStore } from '@/stores/journal.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
 import { useSubscriptionStore } from '@/stores/subscription.store';
@@ -34,7 +33,7 @@ export const startBackgroundTasks = (): (() => void) => {
   const expiry = setInterval(checkExpiry, MINUTE);
   const stops = [
     () => clearInterval(expiry),
-    ignoreStrayClicks(),
+
     watchAppState((appState) => {
       void retryUnwritten();
       void removeExpired();

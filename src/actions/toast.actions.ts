@@ -1,23 +1,18 @@
 import { useToastStore } from '@/stores/toast.store';
 
-const PLAIN_MS = 4000;
-const WITH_UNDO_MS = 6000;
+const SHOWN_FOR = 4000;
 
 let timer: ReturnType<typeof setTimeout> | undefined;
-let shown = 0;
+let count = 0;
 
-const hideToast = (): void => {
+const post = (message: string, isSpokenOnly: boolean): void => {
   clearTimeout(timer);
-  useToastStore.setState({ toast: null });
+  count += 1;
+  useToastStore.setState({ toast: { id: count, message, isSpokenOnly } });
+  timer = setTimeout(() => useToastStore.setState({ toast: null }), SHOWN_FOR);
 };
 
-export const withdrawUndo = (): void => {
-  if (useToastStore.getState().toast?.onUndo) hideToast();
-};
+export const showToast = (message: string): void => post(message, false);
 
-export const showToast = (message: string, onUndo?: () => void): void => {
-  clearTimeout(timer);
-  shown += 1;
-  useToastStore.setState({ toast: { id: shown, message, onUndo } });
-  timer = setTimeout(hideToast, onUndo ? WITH_UNDO_MS : PLAIN_MS);
-};
+/** Tells a screen reader what others can see for themselves. */
+export const announce = (message: string): void => post(message, true);

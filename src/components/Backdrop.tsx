@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
+import { useSingleTap } from '@/hooks/useSingleTap';
+
 interface BackdropProps {
   onPress: () => void;
 }
@@ -10,7 +12,7 @@ export const Backdrop = ({ onPress }: BackdropProps): ReactElement => (
   <Pressable
     aria-hidden
     tabIndex={-1}
-    onPress={() => onPress()}
+    onPress={useSingleTap(onPress)}
     className="absolute inset-0"
   />
 );

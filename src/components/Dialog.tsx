@@ -1,7 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { useDialog } from '@/hooks/useDialog';
+import { usePanelMotion } from '@/hooks/usePanelMotion';
+import { DIALOG_WIDTH } from '@/theme/sizes';
 
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
@@ -11,6 +14,9 @@ import { Column } from './Column';
 import { Heading } from './Heading';
 import { Overlay } from './Overlay';
 import { SafeFrame } from './SafeFrame';
+import { Scrim } from './Scrim';
+
+const BOX = { width: '100%', maxWidth: DIALOG_WIDTH, flexShrink: 1 } as const;
 
 interface DialogProps {
   title: string;
@@ -29,30 +35,33 @@ const DialogPanel = ({
   children,
 }: DialogProps): ReactElement => {
   const panel = useDialog(title, onClose);
+  const { panelStyle, scrimStyle } = usePanelMotion(false, onClose);
   return (
-    <View className="flex-1 bg-black/70">
+    <Scrim style={scrimStyle}>
       <SafeFrame>
         <View className="flex-1 items-center justify-center p-4">
           <Backdrop onPress={onClose} />
-          <View
-            {...panel}
-            aria-modal
-            className="w-full max-w-dialog shrink rounded-2xl border border-line bg-panel web:outline-none"
-          >
-            <Column className="gap-3 p-5">
-              <Heading variant="title">{title}</Heading>
-              {message ? <AppText tone="soft">{message}</AppText> : null}
-              {children}
-              <View className="mt-2 flex-row flex-wrap gap-2">
-                {actions.map((action) => (
-                  <Button key={action.label} className="grow" {...action} />
-                ))}
-              </View>
-            </Column>
-          </View>
+          <Animated.View style={[BOX, panelStyle]}>
+            <View
+              {...panel}
+              aria-modal
+              className="shrink rounded-2xl border border-line bg-panel web:outline-none"
+            >
+              <Column className="gap-3 p-5">
+                <Heading variant="title">{title}</Heading>
+                {message ? <AppText tone="soft">{message}</AppText> : null}
+                {children}
+                <View className="mt-2 flex-row flex-wrap gap-2">
+                  {actions.map((action) => (
+                    <Button key={action.label} className="grow" {...action} />
+                  ))}
+                </View>
+              </Column>
+            </View>
+          </Animated.View>
         </View>
       </SafeFrame>
-    </View>
+    </Scrim>
   );
 };
 

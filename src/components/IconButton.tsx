@@ -2,27 +2,27 @@ import type { ReactElement } from 'react';
 
 import type { IconName } from './Icon';
 import { Icon } from './Icon';
+import type { TouchProps } from './Touch';
 import { Touch } from './Touch';
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<
+  TouchProps,
+  'onPress' | 'disabled' | 'repeats'
+> {
   icon: IconName;
   label: string;
   size?: number;
-  onPress: () => void;
-  disabled?: boolean;
 }
 
 export const IconButton = ({
   icon,
   label,
   size = 24,
-  onPress,
-  disabled,
+  ...touch
 }: IconButtonProps): ReactElement => (
   <Touch
+    {...touch}
     aria-label={label}
-    disabled={disabled}
-    onPress={onPress}
     className="w-11 items-center justify-center rounded-lg"
   >
     <Icon name={icon} size={size} />

@@ -2,9 +2,12 @@ import type { Dispatch, ReactElement, ReactNode, SetStateAction } from 'react';
 import { createContext, use, useId, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { Covered } from './Covered';
+import { useExitDuration } from '@/hooks/usePanelMotion';
 
-type Layers = Record<string, ReactNode>;
+import { Covered } from './Covered';
+import { Exiting } from './Exiting';
+
+type Layers = Record<string, { content: ReactNode; isExiting: boolean }>;
 
 const SetLayers = createContext<Dispatch<SetStateAction<Layers>>>(
   () => undefined,
@@ -20,13 +23,19 @@ interface OverlayProps {
  */
 export const OverlayHost = ({ children }: OverlayProps): ReactElement => {
   const [layers, setLayers] = useState<Layers>({});
-  const ids = Object.keys(layers);
+  const top = Object.keys(layers).findLast((id) => !layers[id].isExiting);
+
   return (
     <SetLayers value={setLayers}>
-      <Covered when={ids.length > 0}>{children}</Covered>
-      {ids.map((id) => (
-        <View key={id} className="absolute inset-0">
-          <Covered when={id !== ids.at(-1)}>{layers[id]}</Covered>
+      <Covered when={top !== undefined}>{children}</Covered>
+      {Object.entries(layers).map(([id, { content, isExiting }]) => (
+        <View
+          key={id}
+          className={`absolute inset-0 ${isExiting ? 'pointer-events-none' : ''}`}
+        >
+          <Exiting when={isExiting}>
+            <Covered when={id !== top}>{content}</Covered>
+          </Exiting>
         </View>
       ))}
     </SetLayers>
@@ -36,14 +45,32 @@ export const OverlayHost = ({ children }: OverlayProps): ReactElement => {
 /** Shows its children in the nearest host for as long as it is mounted. */
 export const Overlay = ({ children }: OverlayProps): null => {
   const id = useId();
+  const exitDuration = useExitDuration();
   const setLayers = use(SetLayers);
   useLayoutEffect(
-    () => setLayers((layers) => ({ ...layers, [id]: children })),
+    () =>
+      setLayers((layers) => ({
+        ...layers,
+        [id]: { content: children, isExiting: false },
+      })),
     [id, children, setLayers],
   );
   useLayoutEffect(
-    () => () => setLayers(({ [id]: _closed, ...rest }) => rest),
-    [id, setLayers],
+    () => () => {
+      setLayers((layers) => ({
+        ...layers,
+        [id]: { ...layers[id], isExiting: true },
+      }));
+      setTimeout(
+        () =>
+          setLayers((layers) => {
+            const { [id]: layer, ...rest } = layers;
+            return layer?.isExiting ? rest : layers;
+          }),
+        exitDuration,
+      );
+    },
+    [id, exitDuration, setLayers],
   );
   return null;
 };

@@ -5,10 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDialog } from '@/hooks/useDialog';
 import { useIsWide } from '@/hooks/useLayout';
-import { useSwipeDown } from '@/hooks/useSwipeDown';
+import { usePanelMotion } from '@/hooks/usePanelMotion';
 
 import { Backdrop } from './Backdrop';
 import { SafeFrame } from './SafeFrame';
+import { Scrim } from './Scrim';
 import { SheetHeader } from './SheetHeader';
 
 export interface SheetProps {
@@ -38,9 +39,9 @@ export const SheetPanel = ({
   const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
   const panel = useDialog(title, onClose);
-  const { swipe, dragStyle } = useSwipeDown(!isWide, onClose);
+  const { swipe, panelStyle, scrimStyle } = usePanelMotion(!isWide, onClose);
   return (
-    <View className="flex-1 bg-black/60">
+    <Scrim style={scrimStyle}>
       <SafeFrame toBottomEdge={!isWide}>
         <View
           className={`flex-1 items-center ${isWide ? 'justify-center p-4' : 'justify-end pt-12'}`}
@@ -53,7 +54,7 @@ export const SheetPanel = ({
                 flexShrink: 1,
                 flexBasis: tall ? 720 : 'auto',
               },
-              dragStyle,
+              panelStyle,
             ]}
           >
             <View
@@ -76,6 +77,6 @@ export const SheetPanel = ({
           </Animated.View>
         </View>
       </SafeFrame>
-    </View>
+    </Scrim>
   );
 };

@@ -4,23 +4,22 @@ import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
-import { Button } from './Button';
 
 interface ToastProps {
   message: string;
-  onUndo?: () => void;
+  isSpokenOnly: boolean;
 }
 
-export const Toast = ({ message, onUndo }: ToastProps): ReactElement => {
+const PILL =
+  'mb-2 min-h-11 max-w-full justify-center rounded-3xl border border-handle/50 bg-raised px-5 py-2';
+const UNSEEN = 'absolute h-px w-px overflow-hidden opacity-0';
+
+export const Toast = ({ message, isSpokenOnly }: ToastProps): ReactElement => {
   useAnnouncement(message);
+
   return (
-    <View
-      className={`min-h-11 max-w-full flex-row items-center gap-3 rounded-3xl border border-handle/50 bg-raised px-5 ${onUndo ? '' : 'pointer-events-none'}`}
-    >
-      <AppText variant="small" className="shrink py-2">
-        {message}
-      </AppText>
-      {onUndo && <Button kind="link" label="Undo" onPress={onUndo} />}
+    <View className={`pointer-events-none ${isSpokenOnly ? UNSEEN : PILL}`}>
+      <AppText variant="small">{message}</AppText>
     </View>
   );
 };

@@ -1,5 +1,11 @@
 import type { RefObject } from 'react';
-import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
 import {
@@ -7,10 +13,16 @@ import {
   recordFocus,
   recordPlace,
 } from '@/actions/editor/caret.actions';
-import { changeText } from '@/actions/editor/edits.actions';
-import { caretAt } from '@/helpers/journal/drafts';
+import { changeText, stepHistory } from '@/actions/editor/edits.actions';
+import { quoteStartAt } from '@/helpers/editor/questions';
 import type { TextField } from '@/helpers/journal/rules';
-import { readPlace, restorePlace, showCaret } from '@/services/caret.service';
+import {
+  readPlace,
+  repeatSelection,
+  restorePlace,
+  showCaret,
+} from '@/services/caret.service';
+import { tintQuotes, watchUndoKeys } from '@/services/textField.service';
 import { useEditorStore } from '@/stores/editor.store';
 
 import { useIsCovered } from './useVisibility';
@@ -39,6 +51,7 @@ export const useCaret = (
 ): FieldProps => {
   const ref = useRef<TextInput>(null);
   const tracking = useRef<Tracking>({ state: 'blurred' });
+  const hasHadFocus = useRef(false);
   const lastRequest = useRef<unknown>(null);
   const lastSize = useRef({ width: 0, height: 0 });
   const caretRequest = useEditorStore((state) => state.caretRequest);
@@ -70,10 +83,18 @@ export const useCaret = (
     return true;
   };
 
+  const sendSelectionAgain = (): void => {
+    const selection = useEditorStore.getState().draft?.place[field];
+    if (ref.current && selection) repeatSelection(ref.current, selection);
+  };
+
   const revealCaret = (): void => {
-    if (field !== 'body' || !ref.current) return;
-    showCaret(ref.current);
-    askField();
+    const { draft } = useEditorStore.getState();
+    if (field !== 'body' || !ref.current || !draft) return;
+    showCaret(ref.current, quoteStartAt(draft.body, draft.place.body.end));
+    // Above a sheet the view only follows the caret, and goes back afterwards.
+    if (isWaiting) sendSelectionAgain();
+    else askField();
   };
 
   // The request is passed in: inside memo(), React 19.2 keeps an effect event's first closure.
@@ -97,37 +118,46 @@ export const useCaret = (
     tracking.current = { state: 'blurred' };
   }, [isAway, caretRequest]);
 
+  useEffect(
+    () => (ref.current ? watchUndoKeys(ref.current, stepHistory) : undefined),
+    [],
+  );
+
+  useLayoutEffect(
+    () =>
+      field === 'body' && ref.current
+        ? tintQuotes(ref.current, text)
+        : undefined,
+    [field, text],
+  );
+
   return {
     ref,
     value: text,
     autoFocus,
     readOnly: status === 'submitting',
     onChangeText: (typed) => {
-      const { draft } = useEditorStore.getState();
       changeText(field, typed);
-      if (askField() || !draft) return;
-      if (isFocused()) tracking.current = { state: 'live' };
-      else {
-        // A correction that lands as the field lets go changed the word before the caret.
-        const grown = typed.length - draft[field].length;
-        const caret = caretAt(Math.max(0, draft.place[field].end + grown));
-        recordPlace({ [field]: caret });
-      }
+      if (!askField() && isFocused()) tracking.current = { state: 'live' };
     },
     onSelectionChange: ({ nativeEvent: { selection } }) => {
       if (!isFocused() || askField() || isSettling()) return;
       recordPlace({ [field]: { start: selection.start, end: selection.end } });
     },
-    onScroll: ({ nativeEvent }) => {
-      if (field === 'body' && isFocused() && !askField())
-        recordPlace({ scroll: nativeEvent.contentOffset.y });
+    onScroll: () => {
+      if (isFocused()) askField();
     },
     onPressIn: () => {
       tracking.current = { state: 'live' };
     },
     onFocus: () => {
       if (isCovered) return ref.current?.blur();
-      if (tracking.current.state !== 'live') startSettling();
+      if (tracking.current.state !== 'live') {
+        startSettling();
+        // Android runs commands before it mounts a view, so the first was clamped to empty text.
+        if (!hasHadFocus.current) sendSelectionAgain();
+      }
+      hasHadFocus.current = true;
       recordFocus(field);
     },
     onBlur: () => {
@@ -139,7 +169,10 @@ export const useCaret = (
     onLayout: ({ nativeEvent: { layout } }) => {
       const { width, height } = lastSize.current;
       const hasRewrapped = width > 0 && layout.width !== width;
-      if (hasRewrapped || (isFocused() && layout.height < height))
+      if (
+        hasRewrapped ||
+        ((isFocused() || isWaiting) && layout.height < height)
+      )
         revealCaret();
       lastSize.current = layout;
     },

@@ -1,10 +1,11 @@
 import type { RefObject } from 'react';
-import { useEffect, useRef, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import type { View, ViewProps } from 'react-native';
 
 import { captureFocus, focusPanel } from '@/services/focus.service';
 
 import { useBack } from './useBack';
+import { ExitingContext } from './usePanelMotion';
 
 type PanelProps = ViewProps & { ref: RefObject<View | null> };
 
@@ -20,11 +21,12 @@ export const useDialog = (
   const ref = useRef<View>(null);
   const [focusOpener] = useState(captureFocus);
 
+  const holdsFocus = !use(ExitingContext) && takesFocus;
   useEffect(() => {
-    if (!takesFocus) return undefined;
+    if (!holdsFocus) return undefined;
     focusPanel(ref.current);
     return focusOpener;
-  }, [takesFocus, focusOpener]);
+  }, [holdsFocus, focusOpener]);
   useBack(onClose);
 
   return {

@@ -20,5 +20,12 @@ export const restorePlace = (
   input.setSelection(selection.start, selection.end);
 };
 
-/** Scrolls the caret into view, which a phone's field does by itself. */
-export const showCaret = (_input: TextInput): void => undefined;
+/** Sends a phone its selection once more, which also scrolls to it. */
+export const repeatSelection = (
+  input: TextInput,
+  { start, end }: Selection,
+): void => input.setSelection(start, end);
+
+/** Scrolls the caret into view, with the text from `from` if that fits. A phone scrolls as its selection is set. */
+export const showCaret = (_input: TextInput, _from: number | null): void =>
+  undefined;

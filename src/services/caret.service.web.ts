@@ -2,10 +2,7 @@ import type { TextInput } from 'react-native';
 
 import type * as native from './caret.service';
 
-/** Room for a quote above the caret, and for the toast below it. */
-const MARGIN = 96;
-
-const elementOf = (input: TextInput): HTMLTextAreaElement =>
+export const elementOf = (input: TextInput): HTMLTextAreaElement =>
   input as unknown as HTMLTextAreaElement;
 
 export const readPlace: typeof native.readPlace = (input) => {
@@ -32,44 +29,43 @@ export const restorePlace: typeof native.restorePlace = (
   field.scrollTop = scroll;
 };
 
-/** A line to measure from: the first in view, unless it is covered or comes after the caret. */
-const lineAboveCaret = (
-  field: HTMLTextAreaElement,
-): { start: number; top: number } => {
-  const lineHeight = parseFloat(getComputedStyle(field).lineHeight);
-  const top = Math.ceil(field.scrollTop / lineHeight) * lineHeight;
-  const box = field.getBoundingClientRect();
-  const hit = document.caretPositionFromPoint?.(
-    field.matches(':dir(rtl)') ? box.right - 1 : box.left + 1,
-    box.top + top - field.scrollTop + lineHeight * 0.75,
-  );
-  return hit?.offsetNode === field && hit.offset < field.selectionEnd
-    ? { start: hit.offset, top }
-    : { start: 0, top: 0 };
-};
+export const repeatSelection: typeof native.repeatSelection = () => undefined;
 
-/** A textarea does not say where its caret is drawn, so a twin is given the text up to it. */
-const caretBottom = (field: HTMLTextAreaElement): number => {
-  const { start, top } = lineAboveCaret(field);
+/** The top of the line at each offset. A textarea does not say, so a twin is laid out. */
+const lineTops = (
+  field: HTMLTextAreaElement,
+  first: number,
+  second: number,
+): number[] => {
+  const { value } = field;
   const twin = document.createElement('div');
   twin.className = field.className;
-  twin.style.cssText = `position:fixed;visibility:hidden;white-space:pre-wrap;overflow-wrap:break-word;padding-bottom:0;width:${field.clientWidth}px`;
-  // The line break gives an empty last line its height.
-  twin.textContent = `${field.value.slice(start, field.selectionEnd)}\n`;
+  twin.style.cssText = `position:fixed;visibility:hidden;white-space:pre-wrap;overflow-wrap:break-word;width:${field.clientWidth}px`;
+  const rest = `${value.slice(second).split('\n', 1)[0]}\u200b`;
+  const spans = [value.slice(first, second), rest].map((textContent) =>
+    Object.assign(document.createElement('span'), { textContent }),
+  );
+  twin.append(value.slice(0, first), ...spans);
   document.body.append(twin);
-  const bottom = top + twin.scrollHeight;
+  const tops = spans.map(({ offsetTop }) => offsetTop);
   twin.remove();
-  return bottom;
+  return tops;
 };
 
-export const showCaret: typeof native.showCaret = (input) => {
+export const showCaret: typeof native.showCaret = (input, from) => {
   const field = elementOf(input);
-  const { scrollTop, scrollHeight, clientHeight } = field;
+  const { scrollTop, scrollHeight, clientHeight, selectionEnd } = field;
   if (scrollHeight <= clientHeight) return;
-  const bottom = caretBottom(field);
-  const margin = Math.min(MARGIN, clientHeight / 2);
+  const line = parseFloat(getComputedStyle(field).lineHeight);
+  const [fromTop, caretTop] = lineTops(
+    field,
+    from ?? selectionEnd,
+    selectionEnd,
+  );
+  const top = caretTop + line - fromTop <= clientHeight ? fromTop : caretTop;
+  const spare = Math.min(line, (clientHeight - (caretTop + line - top)) / 2);
   field.scrollTop = Math.min(
-    Math.max(scrollTop, bottom + margin - clientHeight),
-    bottom - margin,
+    Math.max(scrollTop, caretTop + line + spare - clientHeight),
+    top - spare / 2,
   );
 };

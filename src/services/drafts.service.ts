@@ -1,3 +1,4 @@
+import { capped } from '@/helpers/editor/history';
 import type { Draft } from '@/types/entry';
 import { draftSchema } from '@/types/entry';
 import type { UnreadablePart } from '@/types/storage';
@@ -39,8 +40,13 @@ export const readDrafts = (): Promise<StoredDrafts> =>
 
 export const draftKey = (id: string): string => PREFIX + id;
 
-export const writeDraft = (draft: Draft): Promise<void> =>
-  enqueue(QUEUE, () => writeValue(draftKey(draft.id), draft));
+export const writeDraft = ({ history, ...draft }: Draft): Promise<void> =>
+  enqueue(QUEUE, () =>
+    writeValue(draftKey(draft.id), {
+      ...draft,
+      history: { undo: capped(history.undo), redo: capped(history.redo) },
+    }),
+  );
 
 /** Moves damaged text to a key that no draft uses, where it can still be exported. */
 export const setAside = (key: string, text: string): Promise<void> =>

@@ -8,10 +8,14 @@ export const focusPanel: typeof native.focusPanel = (panel) => {
 export const captureFocus: typeof native.captureFocus = () => {
   const opener = document.activeElement;
   return () => {
-    const isFocusLost = document.activeElement === document.body;
+    const isFocusLost = document.activeElement?.matches('body, [inert] *');
     if (isFocusLost && opener instanceof HTMLElement)
       opener.focus({ preventScroll: true });
   };
+};
+
+export const KEEPS_FOCUS: typeof native.KEEPS_FOCUS = {
+  onMouseDown: (event: Event) => event.preventDefault(),
 };
 
 export const spaceKeyProps: typeof native.spaceKeyProps = (onPress) => ({

@@ -18,9 +18,3 @@ export const openStoreSubscriptions = (): Promise<void> =>
       ? 'https://apps.apple.com/account/subscriptions'
       : 'https://play.google.com/store/account/subscriptions',
   );
-
-/**
- * Keeps the second half of a double tap from the screen that the first uncovered,
- * until the returned function is called. On a phone the transition takes it.
- */
-export const ignoreStrayClicks = (): (() => void) => () => undefined;

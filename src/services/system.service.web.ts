@@ -10,14 +10,3 @@ export const openSystemSettings: typeof native.openSystemSettings = outOfReach;
 
 export const openStoreSubscriptions: typeof native.openStoreSubscriptions =
   outOfReach;
-
-export const ignoreStrayClicks: typeof native.ignoreStrayClicks = () => {
-  let pressed: Element | null = null;
-  const check = (event: MouseEvent): void => {
-    if (event.detail === 2 && pressed?.isConnected === false)
-      event.stopPropagation();
-    pressed = (event.target as Element).closest('button');
-  };
-  window.addEventListener('click', check, true);
-  return () => window.removeEventListener('click', check, true);
-};

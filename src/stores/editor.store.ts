@@ -10,6 +10,10 @@ export interface Resumption {
   found: Draft;
   /** What "Write about this" brought along. */
   carried: Carriable | null;
+  /** What became of it. Unset if it was refused, or has been undone. */
+  outcome?: 'added' | 'waiting';
+  /** The day that "Write for this day" asked for. */
+  pastDay?: string;
 }
 
 export type DraftStatus = 'none' | 'pending' | 'stored' | 'failed';
@@ -28,6 +32,9 @@ export interface EditorStore {
   problem: EntryProblem | null;
   /** What is wrong with the date being typed. The draft holds the last sound one. */
   dateProblem: string | null;
+  /** Until this time, a keystroke joins the last step of Undo. */
+  typingUntil: number;
+  isDatePanelOpen: boolean;
   isInspirationOpen: boolean;
   hasFocus: boolean;
   /** A new object asks the fields to go back to the draft's place. */
@@ -43,6 +50,8 @@ export const useEditorStore = create<EditorStore>(() => ({
   advice: '',
   problem: null,
   dateProblem: null,
+  typingUntil: 0,
+  isDatePanelOpen: false,
   isInspirationOpen: false,
   hasFocus: false,
   caretRequest: { showCaret: false },

@@ -4,7 +4,7 @@ export interface ToastMessage {
   /** Tells two toasts with the same words apart. */
   id: number;
   message: string;
-  onUndo?: () => void;
+  isSpokenOnly: boolean;
 }
 
 interface ToastStore {

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Covered } from '@/components/Covered';
 import { OverlayHost } from '@/components/Overlay';
 
+import { TapGuard } from './TapGuard';
 import { ToastOutlet } from './ToastOutlet';
 
 const ABOVE_TABS_AND_WRITE = 148;
@@ -30,6 +31,7 @@ export const ScreenFrame = ({
           bottom={bottom + (route === '(tabs)' ? ABOVE_TABS_AND_WRITE : 80)}
         />
       )}
+      {isFocused && <TapGuard />}
     </Covered>
   );
 };

@@ -20,12 +20,10 @@ export const ToastOutlet = ({ bottom }: ToastOutletProps): ReactElement => {
   return (
     <View
       role="status"
-      className={`items-center px-4 ${bottom ? 'absolute inset-x-0' : ''} ${toast ? 'pb-2' : ''}`}
+      className={`items-center px-4 ${bottom ? 'absolute inset-x-0' : ''}`}
       style={[styles.outlet, { bottom }]}
     >
-      {toast && (
-        <Toast key={toast.id} message={toast.message} onUndo={toast.onUndo} />
-      )}
+      {toast && <Toast key={toast.id} {...toast} />}
     </View>
   );
 };

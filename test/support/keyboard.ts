@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 /** The native side of text fields, after React Native's source. Events reach the app a moment late. */
 export const keyboard = {
   reset() {
@@ -38,7 +40,17 @@ export const nativeField = {
     send(this, 'onSelectionChange', STRAY_SELECTION);
   },
   setSelection(start, end) {
-    log(this, `select ${start}-${end}`);
+    // Android runs a command before it mounts the view, and the text then puts the caret last.
+    const isEarly = Platform.OS === 'android' && !this.isNativeMounted;
+    const { length } = this.props.value;
+    log(
+      this,
+      isEarly ? `select ${length}-${length}` : `select ${start}-${end}`,
+    );
+  },
+
+  componentDidMount() {
+    setTimeout(() => (this.isNativeMounted = true), 0);
   },
   componentWillUnmount() {
     if (keyboard.field === this) keyboard.field = null;

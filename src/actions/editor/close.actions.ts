@@ -7,7 +7,7 @@ import { moveDraftToDeleted } from '@/actions/deleted.actions';
 import { findDraft } from '@/actions/drafts.actions';
 import { saveAsEntry } from '@/actions/entries.actions';
 import { goBack } from '@/actions/navigation.actions';
-import { showToast, withdrawUndo } from '@/actions/toast.actions';
+import { showToast } from '@/actions/toast.actions';
 import { adviceFor } from '@/helpers/errors';
 import { nextVersion } from '@/helpers/journal/drafts';
 import type { EntryProblem } from '@/helpers/journal/rules';
@@ -26,7 +26,7 @@ const { getState, setState, getInitialState } = useEditorStore;
 /** Clears the Editor without keeping what is in it. */
 export const resetEditor = (): void => {
   stopAutosave();
-  withdrawUndo();
+
   dispatch('close', getInitialState());
 };
 

@@ -1,78 +1,105 @@
-import { showToast, withdrawUndo } from '@/actions/toast.actions';
-import { carryInto, withoutCarry } from '@/helpers/inspiration/carry';
-import { movedEntryAt, nextVersion } from '@/helpers/journal/drafts';
+import { announce } from '@/actions/toast.actions';
+import type { Direction } from '@/helpers/editor/history';
+import { stepThrough, withStep, withText } from '@/helpers/editor/history';
+import { reflectionAt, withCaretUnder } from '@/helpers/editor/questions';
+import { carryInto } from '@/helpers/inspiration/carry';
+import { asTitle, nextVersion } from '@/helpers/journal/drafts';
 import type { TextField } from '@/helpers/journal/rules';
-import { carryProblem, DATE_RULE } from '@/helpers/journal/rules';
+import { carryProblem } from '@/helpers/journal/rules';
+import type { Question } from '@/helpers/text/quotes';
 import { capitalise } from '@/helpers/text/words';
-import { isSupportedDay } from '@/helpers/time/wallTime';
+import type { EditorStore } from '@/stores/editor.store';
 import { useEditorStore } from '@/stores/editor.store';
 import type { Draft, EntryEmotion } from '@/types/entry';
 import type { Carriable } from '@/types/inspiration';
 
 import { scheduleAutosave } from './autosave.actions';
-import { blurField, restoreCaret } from './caret.actions';
+import { blurField, recordPlace, restoreCaret } from './caret.actions';
+import { dispatch } from './dispatch';
+
+/** A pause of this long ends a step of Undo. */
+const TYPING_PAUSE = 1000;
 
 const { getState, setState } = useEditorStore;
 
-const editDraft = (change: (draft: Draft) => Partial<Draft>): void => {
-  const { draft, draftStatus } = getState();
+/** The one way in which the open draft's writing changes. */
+export const editDraft = (
+  change: Partial<Draft>,
+  also: Partial<EditorStore> = {},
+): void => {
+  const { draft, draftStatus, status } = getState();
   if (!draft) return;
+  // Save or Discard goes on with the version that it took, and this one stays open.
+  if (status === 'submitting') dispatch('reject');
   setState({
-    draft: {
-      ...draft,
-      ...change(draft),
-      updatedAt: nextVersion(draft, Date.now()),
-    },
+    draft: { ...draft, ...change, updatedAt: nextVersion(draft, Date.now()) },
     draftStatus: draftStatus === 'failed' ? draftStatus : 'pending',
     problem: null,
+    typingUntil: 0,
+    ...also,
   });
   scheduleAutosave();
 };
 
-export const changeText = (field: TextField, text: string): void => {
-  if (text === getState().draft?.[field]) return;
-  withdrawUndo();
-  editDraft(() => ({ [field]: text }));
+export const changeText = (field: TextField, reported: string): void => {
+  const { draft, typingUntil, dateProblem } = getState();
+  const text = field === 'title' ? asTitle(reported) : reported;
+  if (!draft || text === draft[field]) return;
+  const now = Date.now();
+  const typed = withText(draft, field, text, now < typingUntil);
+  editDraft(typed.draft, {
+    typingUntil: typed.isRun ? now + TYPING_PAUSE : 0,
+    resumption: null,
+    isDatePanelOpen: dateProblem !== null,
+  });
 };
 
 export const changeEmotions = (emotions: EntryEmotion[]): void =>
-  editDraft(() => ({ emotions }));
+  editDraft({ emotions });
 
-/** Gives up a date that was left half typed. */
-export const clearDateProblem = (): void => setState({ dateProblem: null });
-
-/** Takes the date and time as they stand in the pickers, sound or not. */
-export const changeMoment = (day: string, clock: string): void => {
-  if (!isSupportedDay(day)) return setState({ dateProblem: DATE_RULE });
-  if (!clock) return setState({ dateProblem: 'Choose a time.' });
-  clearDateProblem();
-  editDraft((draft) => ({ entryAt: movedEntryAt(draft, day, clock) }));
-};
-
-/** Takes the carry back, unless the text has changed since: it never removes writing. */
-export const undoCarry = (before: Draft, carried: Carriable): void => {
-  withdrawUndo();
-  const { draft } = getState();
-  if (draft?.body !== carryInto(before, carried).body) return;
-  editDraft(() => withoutCarry(draft, before));
-  restoreCaret();
-};
-
-/** Puts something in at the caret, or says why it does not fit. */
-export const insertQuote = (carried: Carriable): void => {
-  const { draft: before, status } = getState();
-  if (!before || status === 'submitting') return;
-  const after = carryInto(before, carried);
-  const problem = carryProblem(after.body, carried.kind);
-  if (problem) {
-    setState({ problem });
-    return restoreCaret();
-  }
-  editDraft(() => after);
+export const stepHistory = (direction: Direction): void => {
+  const { draft, resumption, status } = getState();
+  if (!draft?.history[direction].length || status === 'submitting') return;
+  editDraft(stepThrough(draft, direction), {
+    resumption: resumption && { ...resumption, outcome: undefined },
+  });
   restoreCaret(true);
-  showToast(`${capitalise(carried.kind)} added`, () =>
-    undoCarry(before, carried),
-  );
+};
+
+export const goToQuestion = (question: Question): void => {
+  const { draft } = getState();
+  if (!draft) return;
+  const moved = withCaretUnder(draft, question);
+  if (moved.body === draft.body) recordPlace(moved.place);
+  else editDraft(withStep(draft, moved, 'body'));
+  restoreCaret(true);
+};
+
+/** The field keeps its focus, so the keyboard stays up. */
+export const goToNextQuestion = (): void => {
+  const { draft } = getState();
+  const next = draft && reflectionAt(draft)?.next;
+  if (!next) return;
+  goToQuestion(next);
+  announce(next.text);
+};
+
+/** Puts something in at the caret, or says why it does not fit. Says whether it went in. */
+export const insertQuote = (
+  carried: Carriable,
+  isCaretSeen = true,
+): boolean => {
+  const { draft, status } = getState();
+  if (!draft || status === 'submitting') return false;
+  const after = carryInto(draft, carried, isCaretSeen);
+  const problem = carryProblem(after.body, carried.kind);
+  if (problem) setState({ problem });
+  else {
+    editDraft(withStep(draft, after, 'body'));
+    announce(`${capitalise(carried.kind)} added`);
+  }
+  restoreCaret(!problem);
+  return !problem;
 };
 
 /** Carries a choice from Inspiration, which stays open where it lies beside the writing. */
@@ -82,13 +109,13 @@ export const carry = async (
 ): Promise<void> => {
   await blurField();
   if (!getState().isInspirationOpen) return;
-  setState({ isInspirationOpen: staysOpen });
+  setState({ isInspirationOpen: staysOpen, resumption: null });
   insertQuote(carried);
 };
 
 const showInspiration = (isInspirationOpen: boolean): void => {
   const { hasFocus, status } = getState();
-  setState({ isInspirationOpen });
+  setState({ isInspirationOpen, isDatePanelOpen: false, dateProblem: null });
   // A field that kept its focus is left alone, since a phone would scroll it to the caret.
   if (!hasFocus || status === 'blurring') restoreCaret();
 };

@@ -12,20 +12,21 @@ import {
   makeRoomForDraft,
 } from '@/actions/drafts.actions';
 import type { EditorRequest } from '@/actions/navigation.actions';
-import { withdrawUndo } from '@/actions/toast.actions';
+import { EVENING, movedEntryAt } from '@/helpers/editor/moment';
+import { waitingQuestion } from '@/helpers/editor/questions';
 import { carriableById } from '@/helpers/inspiration/carriables';
 import {
   blankDraft,
   draftOf,
   draftToResume,
-  readsTheSame,
   withPlainLineEnds,
 } from '@/helpers/journal/drafts';
+import { dayOf, isSupportedDay, phoneDay } from '@/helpers/time/wallTime';
 import { usesHour12 } from '@/services/locale.service';
 import { logError } from '@/services/log.service';
 import { watchForStall } from '@/services/storage.service';
 import { useDraftsStore } from '@/stores/drafts.store';
-import type { EditorStore } from '@/stores/editor.store';
+import type { EditorStore, Resumption } from '@/stores/editor.store';
 import { useEditorStore } from '@/stores/editor.store';
 import { useJournalStore } from '@/stores/journal.store';
 import { hasLoaded, waitFor } from '@/stores/waitFor';
@@ -36,7 +37,7 @@ import { flushDraft } from './autosave.actions';
 import { blurField } from './caret.actions';
 import { submit } from './close.actions';
 import { dispatch } from './dispatch';
-import { insertQuote, undoCarry } from './edits.actions';
+import { goToQuestion, insertQuote, stepHistory } from './edits.actions';
 
 const { getState, setState, getInitialState } = useEditorStore;
 
@@ -47,8 +48,12 @@ const show = (session: Partial<EditorStore>): void =>
     ...session,
   });
 
-const showBlankDraft = (carried: Carriable | null): void => {
-  show({ draft: blankDraft(randomUUID(), Date.now()) });
+const showBlankDraft = (carried: Carriable | null, pastDay?: string): void => {
+  const blank = blankDraft(randomUUID(), Date.now());
+  const entryAt = pastDay
+    ? movedEntryAt(blank.entryAt, pastDay, EVENING)
+    : blank.entryAt;
+  show({ draft: { ...blank, entryAt } });
   if (carried) insertQuote(carried);
   setState(({ draft }) => ({ origin: draft, draftStatus: 'none' }));
 };
@@ -105,18 +110,32 @@ const loadCarriable = async (id: string): Promise<Carriable | null> =>
     (await waitFor(useJournalStore, hasLoaded)).entries,
   );
 
+const bringAlong = (carried: Carriable): Resumption['outcome'] => {
+  const waiting = waitingQuestion(getState().draft?.body ?? '', carried.quotes);
+  if (!waiting) return insertQuote(carried, false) ? 'added' : undefined;
+  goToQuestion(waiting);
+  return 'waiting';
+};
+
 const openForWriting = async (
-  { carry }: EditorRequest,
+  { carry, day }: EditorRequest,
   isWanted: () => boolean,
 ): Promise<void> => {
   const carried = carry ? await loadCarriable(carry) : null;
   if (!isWanted()) return;
-  const found = draftToResume(useDraftsStore.getState().drafts, Date.now());
-  if (!found) return showBlankDraft(carried);
-  showHeldDraft(found, {
-    resumption: { found: withPlainLineEnds(found), carried },
-  });
-  if (carried) insertQuote(carried);
+  const now = Date.now();
+  const pastDay =
+    day && isSupportedDay(day) && day < phoneDay(now) ? day : undefined;
+  const { drafts } = useDraftsStore.getState();
+  const found = draftToResume(
+    drafts.filter(({ entryAt }) => !day || dayOf(entryAt) === day),
+    now,
+  );
+  if (!found) return showBlankDraft(carried, pastDay);
+
+  showHeldDraft(found, {});
+  const outcome = carried ? bringAlong(carried) : undefined;
+  setState({ resumption: { found, carried, outcome, pastDay } });
 };
 
 /** Opens what the route asks for, unless the Editor has closed by the time it is read. */
@@ -143,11 +162,10 @@ export const startNewDraft = async (): Promise<void> => {
   const { resumption } = getState();
   await blurField();
   if (!resumption || resumption.found.id !== getState().draft?.id) return;
-  const { found, carried } = resumption;
-  if (carried) undoCarry(found, carried);
+  // Any typing, even a word that the keyboard has just committed, ends the resumption.
+  if (getState().resumption?.outcome === 'added') stepHistory('undo');
   void flushDraft();
-  withdrawUndo();
-  showBlankDraft(carried);
+  showBlankDraft(resumption.carried, resumption.pastDay);
 };
 
 /** Moves the unsaved changes to Recently deleted, and opens the entry as it was last saved. */
@@ -163,13 +181,4 @@ export const startFromSavedEntry = async (): Promise<void> => {
     failure: 'Your changes could not be put aside.',
     onDone: () => showSavedEntry(origin),
   });
-};
-
-/** A blank draft left open takes the time at which the writer comes back to it. */
-export const renewBlankDraft = (): void => {
-  const { draft, origin } = getState();
-  if (!draft || draft.isEdit || !origin || !readsTheSame(draft, origin)) return;
-  const { createdAt, entryAt } = blankDraft(draft.id, Date.now());
-  const renewed = { ...draft, createdAt, entryAt };
-  setState({ draft: renewed, origin: renewed });
 };

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ChipRow } from '@/components/ChipRow';
@@ -14,6 +15,8 @@ import { EMOTIONS } from '@/types/entry';
 
 import { IntensityRow } from './IntensityRow';
 
+const SLOTS = ['The main feeling', 'A second, if you like', 'And a third'];
+
 interface EmotionPickerProps {
   chosen: readonly EntryEmotion[];
   onChange: (emotions: EntryEmotion[]) => void;
@@ -24,17 +27,6 @@ export const EmotionPicker = ({
   onChange,
 }: EmotionPickerProps): ReactElement => (
   <>
-    {/* Above the chips, which then stay under the thumb as a bottom sheet grows. */}
-    {chosen.map((each) => (
-      <IntensityRow
-        key={each.emotion}
-        {...each}
-        onIntensity={(intensity) =>
-          onChange(withIntensity(chosen, each.emotion, intensity))
-        }
-        onStar={() => onChange(withPrimary(chosen, each.emotion))}
-      />
-    ))}
     <AppText variant="small" tone="muted">
       Choose up to three, each from 1 (faint) to 5 (strong). The starred one
       colours this entry on the Wheel.
@@ -54,5 +46,26 @@ export const EmotionPicker = ({
         );
       })}
     </ChipRow>
+    {chosen.map((each) => (
+      <IntensityRow
+        key={each.emotion}
+        {...each}
+        onIntensity={(intensity) =>
+          onChange(withIntensity(chosen, each.emotion, intensity))
+        }
+        onStar={() => onChange(withPrimary(chosen, each.emotion))}
+      />
+    ))}
+    {SLOTS.slice(chosen.length).map((slot) => (
+      <View
+        key={slot}
+        aria-hidden
+        className="min-h-24 justify-center rounded-lg border border-dashed border-line"
+      >
+        <AppText variant="small" tone="muted" className="text-center">
+          {slot}
+        </AppText>
+      </View>
+    ))}
   </>
 );

@@ -11,13 +11,15 @@ interface MomentPickerProps {
   onChange: (day: string, clock: string) => void;
 }
 
-/** Holds what is typed, which passes through dates that are out of range on its way. */
+/** Shows the entry's time, or what is typed while that is out of range on its way. */
 export const MomentPicker = ({
   entryAt,
   problem,
   onChange,
 }: MomentPickerProps): ReactElement => {
-  const [[day, clock], setTyped] = useState([dayOf(entryAt), clockOf(entryAt)]);
+  const [typed, setTyped] = useState<string[]>();
+  const [day, clock] =
+    problem && typed ? typed : [dayOf(entryAt), clockOf(entryAt)];
   const change = (nextDay: string, nextClock: string): void => {
     setTyped([nextDay, nextClock]);
     onChange(nextDay, nextClock);

@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
 
+import { stepThrough, withStep } from '@/helpers/editor/history';
+
 import { anyText, SEEDED } from '../../../test/support/arbitraries';
 import { aDraft } from '../../../test/support/fixtures';
-import { carryInto, withoutCarry } from './carry';
+import { carryInto } from './carry';
 
 const blank = aDraft({ promptId: 'prompt-one-word' });
 const draftWith = (body, start, end = start) => ({
@@ -15,6 +17,8 @@ test.each([
   ['|', '> Q\n\n|'],
   ['a|', 'a\n\n> Q\n\n|'],
   ['a\n|', 'a\n\n> Q\n\n|'],
+  ['> Lo|ng?', '> Long?\n\n> Q\n\n|'],
+  ['> Lo|ng?\n\nYes.\n\nb', '> Long?\n\nYes.\n\n> Q\n\n|\n\nb'],
   ['|b', '> Q\n\n|\n\nb'],
   ['a|\nb', 'a\n\n> Q\n\n|\n\nb'],
   ['a\n\n|\n\nb', 'a\n\n> Q\n\n|\n\nb'],
@@ -51,7 +55,10 @@ test('at every caret and selection a carry removes and reorders nothing, and Und
       /(^|\n\n)> First\?\n\n$/.test(body.slice(0, place.body.start)) &&
       place.body.start === place.body.end &&
       after.promptId === carried.id &&
-      JSON.stringify(withoutCarry(after, before)) === JSON.stringify(before)
+      JSON.stringify({
+        ...stepThrough(withStep(before, after, 'body'), 'undo'),
+        history: before.history,
+      }) === JSON.stringify(before)
     );
   };
 

@@ -1,6 +1,6 @@
 import { caretAt } from '@/helpers/journal/drafts';
 import { cleanCut } from '@/helpers/text/cut';
-import { asQuote } from '@/helpers/text/quotes';
+import { asQuote, questionsIn } from '@/helpers/text/quotes';
 import type { Draft } from '@/types/entry';
 import type { Carriable } from '@/types/inspiration';
 
@@ -13,14 +13,37 @@ const gapBeside = (nearest?: string, next?: string): string => {
   return next === '\n' ? '' : '\n';
 };
 
+const lineEndAt = (body: string, offset: number): number =>
+  `${body}\n`.indexOf('\n', offset);
+
+/** A quote is never split, nor parted from the start of its answer. */
+const insertionPoint = (
+  { body, place }: Draft,
+  isCaretSeen: boolean,
+): number => {
+  const caret = cleanCut(body, Math.max(place.body.start, place.body.end));
+  const at = isCaretSeen ? caret : lineEndAt(body, caret);
+  const inside = questionsIn(body).find(
+    ({ start, end }) => start < at && at <= end,
+  );
+  if (!inside) return at;
+  return inside.answer
+    ? lineEndAt(body, body.indexOf(inside.answer, inside.end))
+    : inside.end;
+};
+
 /**
  * The one insertion rule. Each quote becomes a paragraph with an empty line to
- * answer on, at the end of the selection. Nothing is removed, and the caret
- * lands under the first quote.
+ * answer on, at the end of the selection, or of its paragraph if the writer cannot
+ * see it. Nothing is removed, and the caret lands under the first quote.
  */
-export const carryInto = (draft: Draft, { id, quotes }: Carriable): Draft => {
+export const carryInto = (
+  draft: Draft,
+  { id, quotes }: Carriable,
+  isCaretSeen = true,
+): Draft => {
   const { body, place } = draft;
-  const at = cleanCut(body, Math.max(place.body.start, place.body.end));
+  const at = insertionPoint(draft, isCaretSeen);
   const [first, ...rest] = quotes.map((quote) => asQuote(quote) + BLANK_LINE);
   const upToCaret =
     body.slice(0, at) + gapBeside(body[at - 1], body[at - 2]) + first;
@@ -34,9 +57,3 @@ export const carryInto = (draft: Draft, { id, quotes }: Carriable): Draft => {
     place: { ...place, focus: 'body', body: caretAt(upToCaret.length) },
   };
 };
-
-/** Takes a carry back. Emotions and the date are not part of one, and stay. */
-export const withoutCarry = (
-  draft: Draft,
-  { body, promptId, place }: Draft,
-): Draft => ({ ...draft, body, promptId, place });

@@ -1,12 +1,14 @@
-import { linesOf } from '@/helpers/text/quotes';
-import { HOUR, phoneInstant, phoneTime } from '@/helpers/time/wallTime';
-import type { Draft, Selection, Writing } from '@/types/entry';
+import { linesOf, ownWords } from '@/helpers/text/quotes';
+import { HOUR, phoneTime } from '@/helpers/time/wallTime';
+import type { Draft, Selection, UndoHistory, Writing } from '@/types/entry';
 import { NO_HISTORY } from '@/types/entry';
 
 import { writingOf } from './entries';
 
 /** Older drafts wait in the Journal, so tonight's words are not filed under last week. */
 const RESUME_WITHIN = 6 * HOUR;
+
+const WORTH_RECOVERING = 100;
 
 export const caretAt = (offset: number): Selection => ({
   start: offset,
@@ -52,11 +54,22 @@ export const blankDraft = (id: string, now: number): Draft => {
   );
 };
 
-/** A browser's text field counts a CRLF as one character, which would put the caret out. */
-export const withPlainLineEnds = <T extends Writing>(writing: T): T =>
-  writing.body.includes('\r')
-    ? { ...writing, body: linesOf(writing.body).join('\n') }
-    : writing;
+export const asTitle = (text: string): string => linesOf(text).join(' ');
+
+/**
+ * A restored draft as the fields can hold it: a browser counts a CRLF as one character,
+ * which would put the caret out. One with a history came from the fields.
+ */
+export const withPlainLineEnds = (draft: Draft): Draft => {
+  const { undo, redo } = draft.history;
+  const title = asTitle(draft.title);
+  const body = linesOf(draft.body).join('\n');
+  return undo.length ||
+    redo.length ||
+    (title === draft.title && body === draft.body)
+    ? draft
+    : { ...draft, title, body };
+};
 
 export const isBlank = ({ title, body, emotions }: Writing): boolean =>
   !title.trim() && !body.trim() && !emotions.length;
@@ -68,9 +81,24 @@ export const readsTheSame = (a: Writing, b: Writing): boolean =>
   a.entryAt === b.entryAt &&
   JSON.stringify(a.emotions) === JSON.stringify(b.emotions);
 
-/** A draft is kept once it says something that `origin`, the untouched Editor, did not. */
-export const isWorthKeeping = (draft: Draft, origin: Writing | null): boolean =>
-  (draft.isEdit || !isBlank(draft)) && !(origin && readsTheSame(draft, origin));
+/** How much writing Undo or Redo could bring back. A quote can simply be carried again. */
+const recoverableLength = ({ undo, redo }: UndoHistory): number =>
+  [
+    ...undo.map(({ inserted }) => inserted),
+    ...redo.map(({ inserted }) => ownWords(inserted)),
+  ].join('').length;
+
+/** A draft is kept once it says something that `origin`, the untouched Editor, did not, or has said much. */
+export const isWorthKeeping = (
+  draft: Draft,
+  origin: Writing | null,
+): boolean => {
+  const isChanged = !(origin && readsTheSame(draft, origin));
+  return draft.isEdit
+    ? isChanged
+    : (isChanged && !isBlank(draft)) ||
+        recoverableLength(draft.history) >= WORTH_RECOVERING;
+};
 
 export const lastTouchedFirst = (drafts: readonly Draft[]): Draft[] =>
   [...drafts].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
@@ -84,15 +112,3 @@ export const draftToResume = (
     ({ isEdit, updatedAt }) =>
       !isEdit && Math.abs(now - Date.parse(updatedAt)) <= RESUME_WITHIN,
   );
-
-/** A new entry takes the phone's offset on the chosen date; an edit keeps its own. */
-export const movedEntryAt = (
-  draft: Draft,
-  day: string,
-  clock: string,
-): string => {
-  const offsetFrom = draft.isEdit
-    ? draft.entryAt
-    : phoneTime(phoneInstant(day, clock));
-  return `${day}T${clock}:00${offsetFrom.slice(-6)}`;
-};

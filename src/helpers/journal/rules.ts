@@ -62,8 +62,7 @@ export const entryProblem = ({
   if (!body.trim() && !emotions.length) {
     return {
       field: 'body',
-      message:
-        'An entry cannot be empty. Write a few words or choose an emotion.',
+      message: `An entry ${title.trim() ? 'needs more than a title' : 'cannot be empty'}. Write a few words or choose an emotion.`,
     };
   }
   return lengthProblem('title', title) ?? lengthProblem('body', body);

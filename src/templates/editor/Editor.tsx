@@ -5,7 +5,8 @@ import { View } from 'react-native';
 
 import { flushDraft } from '@/actions/editor/autosave.actions';
 import { endSession } from '@/actions/editor/close.actions';
-import { openDraft, renewBlankDraft } from '@/actions/editor/open.actions';
+import { renewBlankDraft } from '@/actions/editor/moment.actions';
+import { openDraft } from '@/actions/editor/open.actions';
 import type { EditorRequest } from '@/actions/navigation.actions';
 import { goBack } from '@/actions/navigation.actions';
 import { Button } from '@/components/Button';

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -13,23 +13,26 @@ import { IconButton } from '@/components/IconButton';
 import { IN_RECENTLY_DELETED } from '@/helpers/journal/rules';
 import { useEditorStore } from '@/stores/editor.store';
 
-import { DraftStatusText } from './DraftStatusText';
+import { DraftStatusText, HeaderMoon } from './HeaderStatus';
 
 interface EditorHeaderProps {
-  /** Tools that take the place of the draft's status when the Editor is short of room. */
-  children?: ReactNode;
+  isCompact: boolean;
 }
 
-export const EditorHeader = ({ children }: EditorHeaderProps): ReactElement => {
+export const EditorHeader = ({
+  isCompact,
+}: EditorHeaderProps): ReactElement => {
   const hasDraft = useEditorStore(({ draftStatus }) => draftStatus !== 'none');
   const isSubmitting = useEditorStore((state) => state.status === 'submitting');
   const isEdit = useEditorStore(({ origin }) => origin?.isEdit);
   const [isDiscarding, setDiscarding] = useState(false);
   return (
-    <View className="flex-row items-center gap-1 py-2 pl-1 pr-4">
+    <View className="flex-row items-center py-1.5 pl-1 pr-3">
       <IconButton icon="close" label="Close" onPress={closeEditor} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-end">
-        {children || <DraftStatusText />}
+      <View className="flex-1 flex-row justify-center">
+        {isCompact ? <HeaderMoon /> : <DraftStatusText />}
+      </View>
+      <View className="w-11">
         {hasDraft && (
           <IconButton
             icon="trash-can-outline"

@@ -11,16 +11,17 @@ interface EmotionsSheetProps {
   onClose: () => void;
 }
 
+/** Its height is fixed, so the chips and Done hold still as emotions are chosen. */
 export const EmotionsSheet = ({
   onClose,
 }: EmotionsSheetProps): ReactElement => (
-  <Sheet title="Emotions" closeLabel="Close emotions" onClose={onClose}>
-    <Column className="gap-2 px-4 pb-4">
+  <Sheet tall title="Emotions" closeLabel="Close emotions" onClose={onClose}>
+    <Column className="gap-2 px-4 pb-1">
       <EmotionPicker
         chosen={useDraft((draft) => draft.emotions)}
         onChange={changeEmotions}
       />
-      <Button label="Done" onPress={onClose} />
     </Column>
+    <Button label="Done" onPress={onClose} className="mx-4 my-3" />
   </Sheet>
 );

@@ -1,47 +1,74 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { changeMoment } from '@/actions/editor/edits.actions';
+import {
+  changeMoment,
+  moveToLastNight,
+  showDatePanel,
+} from '@/actions/editor/moment.actions';
+import { Captioned } from '@/components/Captioned';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
 import { MomentPicker } from '@/components/editor/MomentPicker';
 import { MoonLine } from '@/components/moon/MoonLine';
-import { Touch } from '@/components/Touch';
 import { moonSummary } from '@/helpers/sky/moonText';
 import { formatMoment } from '@/helpers/time/format';
-import { useDraftMoment } from '@/hooks/useDraft';
+import { useDraft, useDraftMoment, useOffersLastNight } from '@/hooks/useDraft';
 import { useHour12 } from '@/hooks/usePreferences';
 import { useEditorStore } from '@/stores/editor.store';
 
-interface MoonBarProps {
-  isOpen: boolean;
-  onToggle: () => void;
-}
-
-/** The entry's time and its Moon. It opens in place, so the Moon is seen to follow the date. */
-export const MoonBar = ({ isOpen, onToggle }: MoonBarProps): ReactElement => {
+const Summary = (): ReactElement => {
   const moment = useDraftMoment();
-  const problem = useEditorStore((state) => state.dateProblem);
+  const isOpen = useEditorStore((state) => state.isDatePanelOpen);
+  const offersLastNight = useOffersLastNight();
   const time = formatMoment(moment.entryAt, 'ddd D MMM YYYY', useHour12());
+
   return (
-    <View className="rounded-lg bg-panel">
-      <View className="px-3.5 py-2">
+    <View
+      className={`flex-row items-center ${offersLastNight ? 'pr-2.5' : ''}`}
+    >
+      <Captioned
+        aria-label="Date and time"
+        aria-expanded={isOpen}
+        onPress={() => showDatePanel(!isOpen)}
+        className="flex-1 py-2 pl-3.5 pr-2.5"
+      >
         <MoonLine
           phaseAngle={moment.phaseAngle}
           label={moonSummary(moment)}
           detail={time}
           icon={isOpen ? 'chevron-up' : 'chevron-down'}
         />
-        {/* Over the text rather than around it, so that screen readers get both. */}
-        <Touch
-          aria-label="Date and time"
-          aria-expanded={isOpen}
-          onPress={onToggle}
-          className="absolute inset-0 rounded-lg active:bg-page/40"
-        />
-      </View>
+      </Captioned>
+      {offersLastNight && <Chip label="Last night" onPress={moveToLastNight} />}
+    </View>
+  );
+};
+
+interface MoonBarProps {
+  /** The Moon is in the header, so only the open panel shows. */
+  isCompact: boolean;
+}
+
+/** The entry's time and its Moon. It opens in place, so the Moon is seen to follow the date. */
+export const MoonBar = ({ isCompact }: MoonBarProps): ReactElement | null => {
+  const entryAt = useDraft((draft) => draft.entryAt);
+  const isOpen = useEditorStore((state) => state.isDatePanelOpen);
+  const problem = useEditorStore((state) => state.dateProblem);
+  if (isCompact && !isOpen) return null;
+
+  return (
+    <View className="rounded-lg bg-panel">
+      {!isCompact && <Summary />}
       {isOpen && (
-        <View className="gap-2 border-t border-line px-3.5 py-3">
+        <View
+          className={`gap-2 px-3.5 pb-3 pt-1 ${isCompact ? '' : 'border-t border-line'}`}
+        >
+          <ChipRow>
+            <Chip label="Last night" onPress={moveToLastNight} />
+          </ChipRow>
           <MomentPicker
-            entryAt={moment.entryAt}
+            entryAt={entryAt}
             problem={problem}
             onChange={changeMoment}
           />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { memo } from 'react';
 import type { TextInputProps } from 'react-native';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 
 import { moveToBody } from '@/actions/editor/caret.actions';
 import { LengthCounter } from '@/components/editor/LengthCounter';
@@ -15,10 +15,14 @@ const FIELDS: Record<TextField, TextInputProps> = {
     'aria-label': 'Title',
     placeholder: 'Title (optional)',
     enterKeyHint: 'next',
+    multiline: true,
+    scrollEnabled: false,
     submitBehavior: 'submit',
+    // react-native-web knows no `submitBehavior`, which overrides this on a phone.
+    blurOnSubmit: true,
     onSubmitEditing: moveToBody,
     className:
-      'min-h-11 px-4 pb-1 pt-3 text-[1.25rem] font-medium text-ink web:outline-none',
+      'max-h-32 min-h-11 px-4 pb-1 pt-3 text-[1.25rem] font-medium text-ink web:outline-none web:[field-sizing:content]',
   },
   body: {
     'aria-label': 'Entry text',
@@ -49,6 +53,7 @@ export const WritingField = memo(function WritingField({
         autoComplete="off"
         placeholderTextColor={colors.muted}
         cursorColor={colors.link}
+        selectionColor={Platform.select({ ios: colors.link })}
         keyboardAppearance="dark"
         disableFullscreenUI
       />

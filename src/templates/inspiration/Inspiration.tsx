@@ -4,26 +4,24 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { closeInspiration } from '@/actions/editor/edits.actions';
+import { Exiting } from '@/components/Exiting';
 import { SheetHeader } from '@/components/SheetHeader';
 import { useDialog } from '@/hooks/useDialog';
 import { useIsWide } from '@/hooks/useLayout';
-import { useSwipeDown } from '@/hooks/useSwipeDown';
+import { useIsDrawn, usePanelMotion } from '@/hooks/usePanelMotion';
 import { useEditorStore } from '@/stores/editor.store';
 
 import { Library } from './Library';
-
-const AS_SHEET = { height: '60%' } as const;
-const AS_PANE = { width: '44%', maxWidth: 380 } as const;
 
 /** A sheet under the writing, or on wide screens a pane beside it that stays open. */
 const Panel = (): ReactElement => {
   const isSheet = !useIsWide();
   const { bottom } = useSafeAreaInsets();
   const panel = useDialog('Inspiration', closeInspiration, isSheet);
-  const { swipe, dragStyle } = useSwipeDown(isSheet, closeInspiration);
+  const { swipe, panelStyle } = usePanelMotion(isSheet, closeInspiration);
 
   return (
-    <Animated.View style={[isSheet ? AS_SHEET : AS_PANE, dragStyle]}>
+    <Animated.View style={[{ flex: 1 }, panelStyle]}>
       <View
         {...panel}
         className={`flex-1 border-line bg-panel web:outline-none ${isSheet ? 'rounded-t-2xl' : 'border-l'}`}
@@ -43,5 +41,18 @@ const Panel = (): ReactElement => {
 };
 
 /** A plain view in the Editor's own tree, so that the text field is never remounted. */
-export const Inspiration = (): ReactElement | null =>
-  useEditorStore((state) => state.isInspirationOpen) ? <Panel /> : null;
+export const Inspiration = (): ReactElement | null => {
+  const isOpen = useEditorStore((state) => state.isInspirationOpen);
+  const size = useIsWide() ? 'h-full w-[44%] max-w-[380px]' : 'h-[60%] w-full';
+
+  // The writing has its room back at once, while the panel eases out over it.
+  return useIsDrawn(isOpen) ? (
+    <View
+      className={`${size} ${isOpen ? '' : 'pointer-events-none absolute bottom-0 right-0'}`}
+    >
+      <Exiting when={!isOpen}>
+        <Panel />
+      </Exiting>
+    </View>
+  ) : null;
+};

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { showDatePanel } from '@/actions/editor/moment.actions';
+import { AppText } from '@/components/AppText';
+import { Captioned } from '@/components/Captioned';
+import { Moon } from '@/components/moon/Moon';
+import { phaseLabel } from '@/helpers/sky/moon';
+import { formatDay } from '@/helpers/time/format';
+import { useDraftMoment } from '@/hooks/useDraft';
+import type { DraftStatus } from '@/stores/editor.store';
+import { useEditorStore } from '@/stores/editor.store';
+
+const STATUS: Record<DraftStatus, string> = {
+  none: '',
+  pending: 'Draft',
+  stored: 'Draft saved',
+  failed: 'Draft not saved',
+};
+
+export const DraftStatusText = (): ReactElement => (
+  <AppText
+    isCapped
+    variant="caption"
+    tone="muted"
+    numberOfLines={1}
+    className="shrink"
+  >
+    {useEditorStore(({ draftStatus }) => STATUS[draftStatus])}
+  </AppText>
+);
+
+/** The Moon bar's stand-in where room is short. It opens the date panel, and the title with it. */
+export const HeaderMoon = (): ReactElement => {
+  const { entryAt, phaseAngle, phaseName } = useDraftMoment();
+  const isOpen = useEditorStore((state) => state.isDatePanelOpen);
+  const hasStatus = useEditorStore(({ draftStatus }) => draftStatus !== 'none');
+  const isNarrow = useWindowDimensions().width < 360;
+
+  return (
+    <Captioned
+      aria-label="Date and time"
+      aria-expanded={isOpen}
+      onPress={() => showDatePanel(!isOpen)}
+      className="shrink gap-2"
+    >
+      <Moon phaseAngle={phaseAngle} size={isNarrow ? 18 : 24} />
+      <View className="shrink">
+        <AppText isCapped variant="small" numberOfLines={1}>
+          {phaseLabel(phaseName)}
+        </AppText>
+        <View className="flex-row gap-1">
+          <AppText isCapped variant="caption" tone="muted">
+            {formatDay(entryAt, isNarrow ? 'D MMM' : 'ddd D MMM') +
+              (hasStatus ? ' ·' : '')}
+          </AppText>
+          <DraftStatusText />
+        </View>
+      </View>
+    </Captioned>
+  );
+};
