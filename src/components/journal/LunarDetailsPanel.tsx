@@ -25,7 +25,7 @@ export const LunarDetailsPanel = memo(function LunarDetailsPanel({
       <Moon phaseAngle={moment.phaseAngle} size={isNarrow ? 64 : 80} />
       {/* Large text goes below the Moon. A browser tells its text size only through `rem`. */}
       <View
-        className={`flex-1 web:min-w-[11rem] ${fontScale > 1.3 ? 'min-w-full' : ''}`}
+        className={`flex-1 web:min-w-[min(11rem,100%)] ${fontScale > 1.3 ? 'min-w-full' : ''}`}
       >
         <AppText variant="label">{phaseLabel(moment.phaseName)}</AppText>
         {lunarLines(moment).map((line) => (
