@@ -87,3 +87,13 @@ for (const width of [320, 390, 1024]) {
     });
   });
 }
+
+test('a tap on the open Journal tab goes back to the top', async ({ page }) => {
+  await openApp(page, { url: '/journal', entries: entriesAt('Full', 40) });
+  const top = starting(page, '9 Dec 2026');
+  await top.hover();
+  await page.mouse.wheel(0, 600);
+  await expect(top).not.toBeInViewport();
+  await tab(page, 'Journal').click();
+  await expect(top).toBeInViewport();
+});
