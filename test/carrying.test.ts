@@ -266,7 +266,11 @@ describe('Write about this', () => {
   });
 
   test('tried three times leaves one quote, with the caret under it', async () => {
-    await openApp({ drafts: [aDraft({ body: 'One.' })] });
+    await openApp({
+      drafts: [
+        aDraft({ body: 'One.\n\nTwo.', place: { body: { start: 2, end: 2 } } }),
+      ],
+    });
     for (let time = 0; time < 2; time += 1) {
       await writeAboutFirst();
       await select(2);
@@ -274,7 +278,7 @@ describe('Write about this', () => {
     }
     await writeAboutFirst();
 
-    expect(pageWithCaret()).toMatch(/^One\.\n\n> .+\n\n\|$/);
+    expect(pageWithCaret()).toMatch(/^One\.\n\n> .+\n\n\|\n\nTwo\.$/);
     expect(sees('Already in your unfinished draft')).toBe(true);
   });
 

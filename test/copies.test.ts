@@ -237,9 +237,7 @@ test('the sheet and the Editor say that old changes are waiting, and the saved e
   });
   expect(sees(/^Unsaved changes from 16 January 2027/)).toBe(true);
   await press('Edit');
-  expect(sees('Continuing your unsaved changes from 16 January 2027')).toBe(
-    true,
-  );
+  expect(sees('Continuing changes from 16 Jan')).toBe(true);
   await press('Start from the saved entry');
   await write(`${textOf()} PS`);
   await press('Save');

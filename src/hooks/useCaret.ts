@@ -88,13 +88,13 @@ export const useCaret = (
     if (ref.current && selection) repeatSelection(ref.current, selection);
   };
 
-  const revealCaret = (): void => {
+  const revealCaret = (hasRewrapped = false): void => {
     const { draft } = useEditorStore.getState();
     if (field !== 'body' || !ref.current || !draft) return;
     showCaret(ref.current, quoteStartAt(draft.body, draft.place.body.end));
-    // Above a sheet the view only follows the caret, and goes back afterwards.
     if (isWaiting) sendSelectionAgain();
-    else askField();
+    // Above a sheet the view only follows the caret, and goes back afterwards if it still can.
+    if (!isWaiting || hasRewrapped) askField();
   };
 
   // The request is passed in: inside memo(), React 19.2 keeps an effect event's first closure.
@@ -173,7 +173,7 @@ export const useCaret = (
         hasRewrapped ||
         ((isFocused() || isWaiting) && layout.height < height)
       )
-        revealCaret();
+        revealCaret(hasRewrapped);
       lastSize.current = layout;
     },
   };

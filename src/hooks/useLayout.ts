@@ -17,3 +17,6 @@ export const useFirstPaneWidth = (): number => {
     ? width
     : Math.min(WIDEST_FIRST_PANE, Math.round(width * 0.2) + 190);
 };
+
+/** The smallest phones. */
+export const useIsNarrow = (): boolean => useWindowDimensions().width < 360;

@@ -34,6 +34,7 @@ export const Stepper = ({
     const target = addMonths(month, direction * months);
     return (
       <IconButton
+        repeats
         icon={direction > 0 ? 'chevron-right' : 'chevron-left'}
         label={`${direction > 0 ? 'Next' : 'Previous'} ${unit.toLowerCase()}`}
         disabled={titleOf(target) === titleOf(month)}

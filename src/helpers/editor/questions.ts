@@ -44,22 +44,32 @@ export const reflectionAt = ({
   };
 };
 
-/** The caret at the end of a question's answer, or on an empty line under it, made anew if it has gone. */
-export const withCaretUnder = (
-  draft: Draft,
-  { answer, end, next }: Question,
-): Draft => {
-  const gap = draft.body.slice(end, next);
-  const room = next < draft.body.length ? '\n\n\n\n' : '\n\n';
-  const missing = answer ? '' : room.slice(gap.search(/[^\n]|$/));
+export const lineEndAt = (body: string, offset: number): number =>
+  `${body}\n`.indexOf('\n', offset);
+
+/** A blank line, the line to answer on, and another blank line. */
+const ROOM = '\n\n\n\n';
+
+/** Where an answer's first paragraph ends. Null while its line is empty, even if earlier writing follows. */
+export const answerEnd = (
+  body: string,
+  { answer, end }: Question,
+): number | null =>
+  answer && !body.startsWith(ROOM, end)
+    ? lineEndAt(body, body.indexOf(answer, end))
+    : null;
+
+/** The caret in a question's answer, or on an empty line under it, made anew if it has gone. */
+export const withCaretUnder = (draft: Draft, question: Question): Draft => {
+  const { body, place } = draft;
+  const { end, next } = question;
+  const answered = answerEnd(body, question);
+  const room = next < body.length ? ROOM : ROOM.slice(2);
+  const missing = answered ? '' : room.slice(body.slice(end).search(/[^\n]|$/));
   return {
     ...draft,
-    body: applyChange(draft.body, { start: end, end, inserted: missing }),
-    place: {
-      ...draft.place,
-      focus: 'body',
-      body: caretAt(end + (answer ? gap.trimEnd().length : 2)),
-    },
+    body: applyChange(body, { start: end, end, inserted: missing }),
+    place: { ...place, focus: 'body', body: caretAt(answered ?? end + 2) },
   };
 };
 
@@ -70,6 +80,7 @@ export const waitingQuestion = (
 ): Question | undefined =>
   questionsIn(body).find((_, at, all) =>
     quotes.every(
-      (quote, step) => all[at + step]?.text === quote && !all[at + step].answer,
+      (quote, step) =>
+        all[at + step]?.text === quote && !answerEnd(body, all[at + step]),
     ),
   );

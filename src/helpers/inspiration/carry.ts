@@ -1,3 +1,4 @@
+import { answerEnd, lineEndAt } from '@/helpers/editor/questions';
 import { caretAt } from '@/helpers/journal/drafts';
 import { cleanCut } from '@/helpers/text/cut';
 import { asQuote, questionsIn } from '@/helpers/text/quotes';
@@ -13,9 +14,6 @@ const gapBeside = (nearest?: string, next?: string): string => {
   return next === '\n' ? '' : '\n';
 };
 
-const lineEndAt = (body: string, offset: number): number =>
-  `${body}\n`.indexOf('\n', offset);
-
 /** A quote is never split, nor parted from the start of its answer. */
 const insertionPoint = (
   { body, place }: Draft,
@@ -26,10 +24,7 @@ const insertionPoint = (
   const inside = questionsIn(body).find(
     ({ start, end }) => start < at && at <= end,
   );
-  if (!inside) return at;
-  return inside.answer
-    ? lineEndAt(body, body.indexOf(inside.answer, inside.end))
-    : inside.end;
+  return inside ? (answerEnd(body, inside) ?? inside.end) : at;
 };
 
 /**

@@ -23,7 +23,7 @@ interface EditorNavigation {
 }
 
 export const Editor = (): ReactElement => {
-  const { id, carry } = useLocalSearchParams<EditorRequest>();
+  const { id, carry, day } = useLocalSearchParams<EditorRequest>();
   const navigation = useNavigation<EditorNavigation>();
   const openId = useEditorStore(({ draft }) => draft?.id);
   const isUnreadable = useEditorStore((state) => state.status === 'unreadable');
@@ -31,11 +31,11 @@ export const Editor = (): ReactElement => {
 
   useEffect(() => {
     let isWanted = true;
-    void openDraft({ id, carry }, () => isWanted);
+    void openDraft({ id, carry, day }, () => isWanted);
     return () => {
       isWanted = false;
     };
-  }, [id, carry, attempt]);
+  }, [id, carry, day, attempt]);
 
   // With its id in the address, a reload comes back to this draft.
   useEffect(() => {

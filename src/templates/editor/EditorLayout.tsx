@@ -17,7 +17,7 @@ import { ReflectionBar } from './ReflectionBar';
 import { WritingArea } from './WritingArea';
 
 /** Below this height, as above a phone's keyboard, the Moon moves into the header and the title gives way. */
-const ROOMY_FROM = 600;
+const ROOMY_FROM = 560;
 /** The same, with Inspiration open under the writing. */
 const ROOMY_WITH_SHEET_FROM = 800;
 

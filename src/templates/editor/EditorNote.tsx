@@ -9,7 +9,8 @@ import {
 import { AppText } from '@/components/AppText';
 import type { ButtonProps } from '@/components/Button';
 import { Button } from '@/components/Button';
-import { formatDate } from '@/helpers/time/format';
+import { formatDay } from '@/helpers/time/format';
+import { phoneDay } from '@/helpers/time/wallTime';
 import { useOffersLastNight } from '@/hooks/useDraft';
 import { useEditorStore } from '@/stores/editor.store';
 
@@ -25,7 +26,7 @@ interface NoteProps extends Pick<ButtonProps, 'label' | 'onPress'> {
 /** One line high. Its link reaches beyond that, to stay large enough for a thumb. */
 const Note = ({ text, ...link }: NoteProps): ReactElement => (
   <View className="z-10 flex-row flex-wrap items-center justify-between gap-x-3 px-4 pt-1">
-    <AppText variant="small" tone="muted" className="shrink">
+    <AppText variant="caption" tone="muted" className="shrink">
       {text}
     </AppText>
     <Button kind="link" className="-my-2.5" {...link} />
@@ -55,7 +56,7 @@ export const EditorNote = ({
   const { found, outcome } = resumption;
   return isEdit ? (
     <Note
-      text={`Continuing your unsaved changes from ${formatDate(found.updatedAt)}`}
+      text={`Continuing changes from ${formatDay(phoneDay(Date.parse(found.updatedAt)), 'D MMM')}`}
       label="Start from the saved entry"
       onPress={startFromSavedEntry}
     />

@@ -13,6 +13,7 @@ import type { Direction } from '@/helpers/editor/history';
 import { primaryEmotionOf } from '@/helpers/journal/entries';
 import { capitalise } from '@/helpers/text/words';
 import { useDraft } from '@/hooks/useDraft';
+import { useIsNarrow } from '@/hooks/useLayout';
 import { KEEPS_FOCUS } from '@/services/focus.service';
 import { emotionColors } from '@/theme/colors';
 
@@ -84,7 +85,7 @@ export const EditorToolbar = (): ReactElement => (
         onPress={openInspiration}
         className="flex-row items-center gap-1.5 pl-2.5 pr-4"
       >
-        <Icon name="creation" size={20} tone="ink" />
+        {!useIsNarrow() && <Icon name="creation" size={20} tone="ink" />}
         <AppText isCapped variant="small">
           Inspiration
         </AppText>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { showDatePanel } from '@/actions/editor/moment.actions';
 import { AppText } from '@/components/AppText';
@@ -8,6 +8,7 @@ import { Moon } from '@/components/moon/Moon';
 import { phaseLabel } from '@/helpers/sky/moon';
 import { formatDay } from '@/helpers/time/format';
 import { useDraftMoment } from '@/hooks/useDraft';
+import { useIsNarrow } from '@/hooks/useLayout';
 import type { DraftStatus } from '@/stores/editor.store';
 import { useEditorStore } from '@/stores/editor.store';
 
@@ -35,7 +36,7 @@ export const HeaderMoon = (): ReactElement => {
   const { entryAt, phaseAngle, phaseName } = useDraftMoment();
   const isOpen = useEditorStore((state) => state.isDatePanelOpen);
   const hasStatus = useEditorStore(({ draftStatus }) => draftStatus !== 'none');
-  const isNarrow = useWindowDimensions().width < 360;
+  const isNarrow = useIsNarrow();
 
   return (
     <Captioned
