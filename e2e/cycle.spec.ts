@@ -1,5 +1,3 @@
-import { promptById } from '@/helpers/inspiration/quoted';
-
 import { SAMPLE_CYCLES } from '../dev/sample/cycles';
 import { SAMPLE_TEXTS } from '../dev/sample/texts';
 import {
@@ -12,7 +10,7 @@ import {
   tab,
   test,
 } from './support/app';
-import { body } from './support/editor';
+import { body, frames } from './support/editor';
 
 const { intention, review } = SAMPLE_CYCLES[1];
 const INTENTION = intention[3];
@@ -65,13 +63,10 @@ test('a cycle, from its intention to reading it back', async ({ page }) => {
     await openApp(page, { now: '2027-01-07T21:00:00Z' });
     await expect(button(page, 'Set an intention')).toBeVisible();
     await carryReflection(page, 'One intention');
-    const { steps } = promptById('reflection-one-intention');
-    for (const [index, step] of steps.entries()) {
-      await body(page).evaluate((field, quote) => {
-        const caret = field.value.indexOf(quote) + quote.length;
-        field.setSelectionRange(caret, caret);
-      }, `${step}\n\n`);
-      await page.keyboard.insertText(intention[index]);
+    for (const answer of intention) {
+      await page.keyboard.type(answer, { delay: 5 });
+      if (answer !== INTENTION) await button(page, 'Next question').click();
+      await frames(page);
     }
     await save(page);
     await expect(starting(page, 'Your intention')).toContainText('7 January');
@@ -85,7 +80,7 @@ test('a cycle, from its intention to reading it back', async ({ page }) => {
     await returnAt(page, '2027-01-17T08:30:00Z');
     await writeEvening(page, 'Saturday', 3);
     await button(page, 'Date and time').click();
-    await page.getByLabel('Date', { exact: true }).fill('2027-01-16');
+    await button(page, 'Last night').click();
     await save(page);
   });
 

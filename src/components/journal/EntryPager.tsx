@@ -25,6 +25,7 @@ const PagerButton = ({
   onPress,
 }: PagerButtonProps): ReactElement => (
   <Touch
+    repeats
     aria-label={label}
     disabled={!onPress}
     onPress={() => onPress?.()}
