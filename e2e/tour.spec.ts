@@ -38,6 +38,8 @@ for (const [name, { textSize, ...viewport }] of Object.entries(WINDOWS)) {
       await page.goto('/');
 
       await tour(page, async (screen) => {
+        // Past any sheet's easing.
+        await page.clock.runFor(250);
         await expectAccessible(page, screen);
         expect.soft(await page.evaluate(overflowing), screen).toEqual([]);
         if (process.env.SHOTS)

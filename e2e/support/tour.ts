@@ -38,11 +38,19 @@ const arrive = async (page, look) => {
   await button(page, 'Continue').click();
   await expect(button(page, 'Start free trial')).toBeVisible();
   await look('paywall');
+  for (const name of ['Privacy', 'Terms']) {
+    await button(page, name).click();
+    await look(name.toLowerCase());
+    await button(page, 'Back').click();
+  }
   await button(page, 'Start free trial').click();
 
   await tab(page, 'Journal').click();
   await expect(page.getByText('Your first entry starts here')).toBeVisible();
   await look('journal-empty');
+  await button(page, 'Recently deleted').click();
+  await look('deleted-empty');
+  await button(page, 'Back').click();
   await tab(page, 'Patterns').click();
   await look('patterns-empty');
   await tab(page, 'Home').click();
@@ -59,6 +67,7 @@ const write = async (page, look) => {
   await button(page, 'Write').click();
   await button(page, 'Save').click();
   await look('editor-refused');
+  await button(page, 'Date and time').click();
   await page.getByLabel('Title').fill('The bridge');
   await page
     .getByLabel('Entry text')
@@ -82,11 +91,28 @@ const write = async (page, look) => {
   await look('reflections');
   await tab(page, 'Sky').click();
   await look('sky');
+  await tab(page, 'Past').click();
+  await starting(page, 'One intention').click();
+  await look('past');
+  await tab(page, 'Prompts').click();
+  await button(page, 'Read your answer').first().click();
+  await look('earlier-answer');
+  await starting(page, 'Hard days').click();
+  await look('hard-days');
+  await tab(page, 'Sky').click();
   await tab(page, 'Prompts').click();
   await look('inspiration');
   await starting(page, 'What can you do easily').click();
-  await expect(button(page, 'Undo')).toBeVisible();
+  await expect(page.getByLabel('Entry text')).toHaveValue(/easily/);
   await look('carried');
+  await button(page, 'Undo').click();
+  if (!isWide(page)) await button(page, 'Inspiration').click();
+  await tab(page, 'Reflections').click();
+  await starting(page, 'On the workbench').click();
+  await expect(page.getByText('On the workbench · 1 of 4')).toBeVisible();
+  await page.keyboard.type('The table, still.');
+  await button(page, 'Next question').click();
+  await look('reflection');
   await button(page, 'Close').click();
   await expect(page.getByText('Draft kept')).toBeVisible();
   await page.clock.fastForward(5000);
@@ -97,6 +123,10 @@ const read = async (page, look) => {
   await look('journal');
   await button(page, 'Dates').click();
   await look('dates');
+  await page.getByLabel('To', { exact: true }).fill('2027-01-18');
+  await page.getByLabel('From', { exact: true }).fill('2027-02-01');
+  await look('dates-backward');
+  await page.getByRole('radio', { name: 'Any date' }).click();
   await closeSheet(page, 'Dates');
   await button(page, 'Emotion').click();
   await look('filter');
@@ -105,13 +135,28 @@ const read = async (page, look) => {
   await look('no-match');
   await page.getByLabel('Search').fill('rain');
   await look('search');
-  await button(page, 'Clear').click();
   await starting(page, 'The long way home').first().click();
   await look('entry');
+  await starting(page, 'Last time at this phase').click();
+  await look('entry-visited');
+  await button(page, 'Edit').click();
+  await page.getByLabel('Entry text').fill('Second thoughts.');
+  await button(page, 'Close').click();
+  await expect(page.getByText(/^Unsaved changes/)).toBeVisible();
+  await look('entry-edited');
+  await button(page, 'Edit').click();
+  await expect(button(page, 'Start from the saved entry')).toBeVisible();
+  await look('edit-resumed');
+  await button(page, 'Close').click();
   await button(page, 'Delete').click();
   await look('delete');
-  await button(page, 'Cancel').click();
-  if (!isWide(page)) await closeSheet(page, 'Entry');
+  await button(dialog(page, 'Delete this entry?'), 'Delete').click();
+  await button(page, 'Clear').click();
+  await button(page, 'Recently deleted').click();
+  await expect(button(page, 'Recover')).toHaveCount(2);
+  await page.clock.fastForward(5000);
+  await look('deleted');
+  await button(page, 'Back').click();
 
   await tab(page, 'Patterns').click();
   await look('wheel');
@@ -148,6 +193,15 @@ const own = async (page, look) => {
   await expect(button(page, 'Merge')).toBeVisible();
   await look('restore');
   await button(page, 'Cancel').click();
+  await page.evaluate(() =>
+    localStorage.setItem('earthshine:draft:torn', '{"bo'),
+  );
+  await page.reload();
+  await download(page, 'Export damaged text');
+  await look('damage');
+  await button(page, 'Let it go').click();
+  await look('let-go');
+  await button(page, 'Remove').click();
   await button(page, 'Set PIN').click();
   await look('set-pin');
   await enterPin(page, '2468');

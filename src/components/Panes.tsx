@@ -13,6 +13,7 @@ interface PanesProps {
   detail?: SheetProps | null;
   /** What the second pane shows otherwise. */
   second?: ReactNode;
+  hasChart?: boolean;
 }
 
 /** The first pane keeps its place in the tree, and so its state, as the width changes. */
@@ -20,9 +21,10 @@ export const Panes = ({
   children,
   detail,
   second,
+  hasChart,
 }: PanesProps): ReactElement => {
   const isWide = useIsWide();
-  const width = useFirstPaneWidth();
+  const width = useFirstPaneWidth(hasChart);
   return (
     <View className="flex-1 flex-row">
       <View style={isWide ? { width } : { flex: 1 }}>{children}</View>

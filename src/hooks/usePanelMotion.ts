@@ -27,14 +27,17 @@ export const useExitDuration = (): number =>
 
 /** Whether to draw a panel: while it is open, and while it eases out. */
 export const useIsDrawn = (isOpen: boolean): boolean => {
-  const duration = useExitDuration();
+  const shown = useSharedValue(1);
   const [isDrawn, setDrawn] = useState(isOpen);
   if (isOpen && !isDrawn) setDrawn(true);
   useEffect(() => {
-    if (isOpen) return undefined;
-    const timer = setTimeout(() => setDrawn(false), duration);
-    return () => clearTimeout(timer);
-  }, [isOpen, duration]);
+    if (isOpen) return shown.set(1);
+    shown.set(
+      withTiming(0, TIMING, (hasFinished) => {
+        if (hasFinished) scheduleOnRN(setDrawn, false);
+      }),
+    );
+  }, [isOpen, shown]);
   return isDrawn;
 };
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -14,6 +14,8 @@ interface GlyphLineProps {
   label: string;
   detail?: string;
   icon: IconName;
+  /** Goes before the icon. */
+  children?: ReactNode;
 }
 
 /** The face of a button that leads with a picture. */
@@ -22,8 +24,9 @@ export const GlyphLine = ({
   label,
   detail,
   icon,
+  children,
 }: GlyphLineProps): ReactElement => (
-  <View className="grow flex-row items-center gap-3">
+  <View className="shrink grow flex-row items-center gap-3">
     {glyph}
     <View className="flex-1">
       <AppText>{label}</AppText>
@@ -33,6 +36,7 @@ export const GlyphLine = ({
         </AppText>
       ) : null}
     </View>
+    {children}
     <Icon name={icon} />
   </View>
 );

@@ -1,7 +1,7 @@
 import { DEGREE } from '@/helpers/degree';
+import { lastDays } from '@/helpers/journal/dateRanges';
 import { primaryEmotionOf } from '@/helpers/journal/entries';
 import { entriesDated } from '@/helpers/journal/order';
-import { addDays } from '@/helpers/time/wallTime';
 import type { Emotion, Entry } from '@/types/entry';
 
 /** Radii from the Wheel's centre, in units so fine that whole ones place a dot well. */
@@ -49,7 +49,7 @@ export const entriesOnWheel = (
 ): readonly Entry[] => {
   const days = DAYS_IN[frame];
   const recent = days
-    ? entriesDated(entries, addDays(today, 1 - days), today)
+    ? entriesDated(entries, lastDays(days, today).from, today)
     : entries;
   const wanted = new Set<Emotion | null>(emotions);
   return wanted.size

@@ -10,12 +10,13 @@ import type { DateRange } from '@/types/search';
 import { cycleOn } from './cycles';
 import { DATE_RULE } from './rules';
 
+export const lastDays = (days: number, today: string): DateRange => ({
+  label: `Last ${days} days`,
+  from: addDays(today, 1 - days),
+  to: today,
+});
+
 export const presetRanges = (today: string): DateRange[] => {
-  const lastDays = (days: number): DateRange => ({
-    label: `Last ${days} days`,
-    from: addDays(today, 1 - days),
-    to: today,
-  });
   const wholeYear = (label: string, year: number): DateRange => ({
     label,
     from: `${year}-01-01`,
@@ -26,7 +27,7 @@ export const presetRanges = (today: string): DateRange[] => {
   return [
     { label: 'This cycle', ...cycle },
     { label: 'Last cycle', ...cycleOn(addDays(cycle.from, -1)) },
-    ...[7, 30, 90].map(lastDays),
+    ...[7, 30, 90].map((days) => lastDays(days, today)),
     wholeYear('This year', year),
     wholeYear('Last year', year - 1),
   ].map((range) => ({ ...range, isPreset: true }));

@@ -11,6 +11,7 @@ import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { MomentPicker } from '@/components/editor/MomentPicker';
 import { MoonLine } from '@/components/moon/MoonLine';
+import { phaseLabel } from '@/helpers/sky/moon';
 import { moonSummary } from '@/helpers/sky/moonText';
 import { formatMoment } from '@/helpers/time/format';
 import { useDraft, useDraftMoment, useOffersLastNight } from '@/hooks/useDraft';
@@ -21,26 +22,37 @@ const Summary = (): ReactElement => {
   const moment = useDraftMoment();
   const isOpen = useEditorStore((state) => state.isDatePanelOpen);
   const offersLastNight = useOffersLastNight();
-  const time = formatMoment(moment.entryAt, 'ddd D MMM YYYY', useHour12());
+  const time = formatMoment(
+    moment.entryAt,
+    offersLastNight ? 'ddd D MMM' : 'ddd D MMM YYYY',
+    useHour12(),
+  );
 
   return (
-    <View
-      className={`flex-row items-center ${offersLastNight ? 'pr-2.5' : ''}`}
-    >
+    <View className="justify-center">
       <Captioned
         aria-label="Date and time"
         aria-expanded={isOpen}
         onPress={() => showDatePanel(!isOpen)}
-        className="flex-1 py-2 pl-3.5 pr-2.5"
+        className="py-2 pl-3.5 pr-2.5"
       >
         <MoonLine
           phaseAngle={moment.phaseAngle}
-          label={moonSummary(moment)}
+          label={
+            offersLastNight ? phaseLabel(moment.phaseName) : moonSummary(moment)
+          }
           detail={time}
           icon={isOpen ? 'chevron-up' : 'chevron-down'}
-        />
+        >
+          {offersLastNight && <View className="w-[4.5rem]" />}
+        </MoonLine>
       </Captioned>
-      {offersLastNight && <Chip label="Last night" onPress={moveToLastNight} />}
+      {/* A sibling, since it must lie above the bar's own control. */}
+      {offersLastNight && (
+        <View className="absolute right-9">
+          <Chip label="Last night" onPress={moveToLastNight} />
+        </View>
+      )}
     </View>
   );
 };

@@ -5,10 +5,12 @@ import { useEffect, useState } from 'react';
 import { goBack } from '@/actions/navigation.actions';
 import { Column } from '@/components/Column';
 import { EmptyState } from '@/components/EmptyState';
+import { Exiting } from '@/components/Exiting';
 import { EntryPager } from '@/components/journal/EntryPager';
 import { Loading } from '@/components/Loading';
 import { SheetPanel } from '@/components/SheetPanel';
 import { useEntry } from '@/hooks/useEntry';
+import { useIsDrawn } from '@/hooks/usePanelMotion';
 import { useEntriesWithIds, useReader } from '@/hooks/useReader';
 import { useJournalStore } from '@/stores/journal.store';
 import { useReaderStore } from '@/stores/reader.store';
@@ -45,20 +47,25 @@ const ReaderSheet = ({ firstId }: ReaderSheetProps): ReactElement => {
   const isDeleted = !entry && shown?.id === id;
   const reader = useReader(entry ?? shown, list, setId);
 
+  const [isClosed, setClosed] = useState(false);
+  const isOpen = !isClosed && !isDeleted;
+  const isDrawn = useIsDrawn(isOpen);
   useEffect(() => {
-    if (isDeleted) goBack();
-  }, [isDeleted]);
+    if (!isDrawn) goBack();
+  }, [isDrawn]);
 
   return (
-    <SheetPanel
-      tall
-      hideTitle
-      title="Entry"
-      header={reader && <EntryPager reader={reader} />}
-      onClose={goBack}
-    >
-      {reader ? <EntryContent reader={reader} /> : <MissingEntry />}
-    </SheetPanel>
+    <Exiting when={!isOpen}>
+      <SheetPanel
+        tall
+        hideTitle
+        title="Entry"
+        header={reader && <EntryPager reader={reader} />}
+        onClose={() => setClosed(true)}
+      >
+        {reader ? <EntryContent reader={reader} /> : <MissingEntry />}
+      </SheetPanel>
+    </Exiting>
   );
 };
 

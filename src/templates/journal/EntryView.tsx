@@ -26,7 +26,6 @@ export const EntryPane = ({ reader, terms }: EntryPaneProps): ReactElement => (
 
 interface EntryViewProps {
   entry: Entry;
-  isPane?: boolean;
   /** The list that it was opened from. Without one, the whole journal. */
   ids?: readonly string[];
   onOpen: (id: string) => void;

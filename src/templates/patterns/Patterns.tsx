@@ -8,7 +8,7 @@ import { Column } from '@/components/Column';
 import { EmptyState } from '@/components/EmptyState';
 import { Loading } from '@/components/Loading';
 import { PaneHint } from '@/components/PaneHint';
-import { ChartPanes } from '@/components/patterns/ChartPanes';
+import { Panes } from '@/components/Panes';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Segments } from '@/components/Segments';
 import type { WheelFilter } from '@/helpers/insights/wheel';
@@ -89,7 +89,8 @@ export const Patterns = (): ReactElement => {
   };
 
   return (
-    <ChartPanes
+    <Panes
+      hasChart
       detail={
         pick && {
           title: pick.title,
@@ -113,6 +114,6 @@ export const Patterns = (): ReactElement => {
         <JournalNotice />
         {content()}
       </Column>
-    </ChartPanes>
+    </Panes>
   );
 };

@@ -3,13 +3,13 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Choices } from '@/components/Choices';
-import { useChartPaneWidth } from '@/components/patterns/ChartPanes';
 import { Wheel } from '@/components/patterns/Wheel';
 import type { WheelFilter } from '@/helpers/insights/wheel';
 import { TIME_FRAMES } from '@/helpers/insights/wheel';
 import { phaseAngleAt } from '@/helpers/sky/moon';
 import { capitalise } from '@/helpers/text/words';
 import { toggled } from '@/helpers/toggled';
+import { useFirstPaneWidth } from '@/hooks/useLayout';
 import { useNow } from '@/hooks/useNow';
 import { emotionColors } from '@/theme/colors';
 import { EMOTIONS } from '@/types/entry';
@@ -38,7 +38,7 @@ export const WheelView = ({
   const { height } = useWindowDimensions();
   const size = Math.min(
     LARGEST,
-    useChartPaneWidth() - 16,
+    useFirstPaneWidth(true) - 16,
     Math.max(SMALLEST, height - CONTROLS_HEIGHT),
   );
   return (
