@@ -3,7 +3,7 @@ import MarkdownIt from 'markdown-it';
 
 import { SEEDED } from '../../../test/support/arbitraries';
 import { exportText } from '../../../test/support/backups';
-import { anEntry, feeling } from '../../../test/support/fixtures';
+import { aDraft, anEntry, feeling } from '../../../test/support/fixtures';
 import { MARKDOWN_FORMAT } from './markdown';
 
 const exported = (fields) =>
@@ -28,6 +28,18 @@ test('an entry reads as its date, Moon, emotions and text, with quotes as quotes
       'Because.\n',
     ].join('\n\n'),
   );
+});
+
+test('a draft and an unsaved edit are each marked as such', () => {
+  const text = exportText(MARKDOWN_FORMAT, {
+    entries: [anEntry()],
+    drafts: [aDraft(), aDraft({ isEdit: true })],
+  });
+  expect(text.match(/(?<=^## .*\d\d:\d\d).*/gm)).toEqual([
+    '',
+    ' (draft)',
+    ' (unsaved edit)',
+  ]);
 });
 
 const bodyOf = (body) => exported({ body }).split('Gemini*\n\n')[1].trimEnd();

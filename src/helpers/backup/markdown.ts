@@ -17,14 +17,18 @@ const bodyBlocks = (body: string): string[] =>
       .replace(/([^\n])\n(?=[^\n])/g, '$1  \n'),
   );
 
-const sectionOf = ({ entry, isDraft }: BackupRow, hour12: boolean): string => {
+const sectionOf = (
+  { entry, isDraft, isEdit }: BackupRow,
+  hour12: boolean,
+): string => {
+  const mark = isEdit ? ' (unsaved edit)' : ' (draft)';
   const title = escapeHeading(onOneLine(entry.title));
   const emotions = entry.emotions.map(
     (each) =>
       `${emotionLabel(each)}/5${each.primary && entry.emotions.length > 1 ? ' (primary)' : ''}`,
   );
   const blocks = [
-    `## ${formatMoment(entry.entryAt, 'dddd D MMMM YYYY', hour12)}${isDraft ? ' (draft)' : ''}`,
+    `## ${formatMoment(entry.entryAt, 'dddd D MMMM YYYY', hour12)}${isDraft ? mark : ''}`,
     title && `### ${title}`,
     `*${moonSummary(entry)}*`,
     emotions.join(', '),
