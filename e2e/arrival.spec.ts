@@ -3,6 +3,7 @@ import {
   button,
   download,
   expect,
+  expectAccessible,
   openApp,
   starting,
   test,
@@ -28,6 +29,26 @@ test('without an entitlement every address leads to the Paywall, and export is i
   expect(await download(page, 'Export as Markdown')).toContain(entry.body);
 });
 
+test('the Paywall’s price stands out more than its trial, and Privacy and Terms open from it', async ({
+  page,
+}) => {
+  await openApp(page, { entitlement: null });
+  const sizeOf = (text) =>
+    page
+      .getByText(text, { exact: true })
+      .evaluate((node) => parseFloat(getComputedStyle(node).fontSize));
+  for (const trial of ['Annual, after 7 days free', 'Start free trial'])
+    expect(await sizeOf('£24.99 a year')).toBeGreaterThan(await sizeOf(trial));
+
+  for (const name of ['Privacy', 'Terms']) {
+    await button(page, name).click();
+    await expect(page.getByRole('heading', { name })).toBeVisible();
+    await expectAccessible(page, name);
+    await button(page, 'Back').click();
+  }
+  await expect(button(page, 'Start free trial')).toBeVisible();
+});
+
 test('the browser’s position is named after the nearest city, in that place’s zone', async ({
   page,
   context,
@@ -38,7 +59,9 @@ test('the browser’s position is named after the nearest city, in that place’
   await starting(page, 'Set location').click();
   await button(page, 'Use my location').click();
 
-  await expect(page.getByText('Sydney', { exact: true })).toBeVisible();
+  await expect(
+    page.getByText('Sydney, New South Wales', { exact: true }),
+  ).toBeVisible();
   await expect(
     page.getByText('Tue 19 Jan, in Australia/Sydney time'),
   ).toBeVisible();

@@ -24,8 +24,10 @@ export interface Offering {
   trial: string | null;
 }
 
+export type BillingRequest = 'purchase' | 'restore';
+
 export interface BillingProgress {
-  /** The request that is with the store. */
-  pending?: 'purchase' | 'restore';
+  request?: BillingRequest;
+  isPending?: boolean;
   problem?: string | null;
 }

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Notice } from '@/components/Notice';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { colors } from '@/theme/colors';
-import type { BillingProgress } from '@/types/subscription';
+import type { BillingProgress, BillingRequest } from '@/types/subscription';
 
 const WAITING = {
   purchase: 'Waiting for the store…',
@@ -28,15 +28,25 @@ const Waiting = ({ message }: WaitingProps): ReactElement => {
   );
 };
 
+interface BillingStatusProps {
+  request: BillingRequest;
+  progress: BillingProgress;
+}
+
+/** Goes above the request's button, where it shows even if that was the last thing on screen. */
 export const BillingStatus = ({
-  pending,
-  problem,
-}: BillingProgress): ReactElement | null => {
-  if (!pending && !problem) return null;
+  request,
+  progress,
+}: BillingStatusProps): ReactElement | null => {
+  const { isPending, problem } = progress;
+  if (progress.request !== request || !(isPending || problem)) return null;
   return (
-    <View className="py-1">
-      {pending && <Waiting message={WAITING[pending]} />}
-      {problem && <Notice message={problem} />}
+    <View className="pt-2">
+      {problem ? (
+        <Notice message={problem} />
+      ) : (
+        <Waiting message={WAITING[request]} />
+      )}
     </View>
   );
 };

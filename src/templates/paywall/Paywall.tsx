@@ -38,11 +38,11 @@ export const Paywall = (): ReactElement => {
         <View className="gap-3">
           <Plans progress={progress} onBuy={buy} />
         </View>
-        <BillingStatus {...progress} />
+        <BillingStatus request="restore" progress={progress} />
         <Button
           kind="link"
           label="Restore purchases"
-          disabled={progress.pending === 'restore'}
+          disabled={progress.request === 'restore' && progress.isPending}
           onPress={restore}
         />
         <AppText variant="caption" tone="muted" className="text-center">

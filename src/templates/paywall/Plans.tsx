@@ -10,6 +10,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Loading } from '@/components/Loading';
 import { Notice } from '@/components/Notice';
+import { BillingStatus } from '@/components/paywall/BillingStatus';
 import { PlanCard } from '@/components/paywall/PlanCard';
 import { renewalTerms } from '@/helpers/subscription/terms';
 import { useSubscriptionStore } from '@/stores/subscription.store';
@@ -54,9 +55,10 @@ export const Plans = ({ progress, onBuy }: PlansProps): ReactElement => {
           />
         ))}
       </View>
+      <BillingStatus request="purchase" progress={progress} />
       <Button
         label={chosen.trial ? 'Start free trial' : 'Subscribe'}
-        disabled={Boolean(progress.pending)}
+        disabled={progress.isPending}
         onPress={() => onBuy(chosen.plan)}
       />
       <AppText variant="caption" tone="muted" className="text-center">

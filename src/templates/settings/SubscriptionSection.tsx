@@ -22,13 +22,13 @@ export const SubscriptionSection = (): ReactElement => {
           onPress={manageSubscription}
         />
       )}
+      <BillingStatus request="restore" progress={progress} />
       <Row
         icon="refresh"
         label="Restore purchases"
-        disabled={progress.pending === 'restore'}
+        disabled={progress.isPending}
         onPress={restore}
       />
-      <BillingStatus {...progress} />
     </Section>
   );
 };
