@@ -5,11 +5,13 @@ const SHOWN_FOR = 4000;
 let timer: ReturnType<typeof setTimeout> | undefined;
 let count = 0;
 
+export const hideToast = (): void => useToastStore.setState({ toast: null });
+
 const post = (message: string, isSpokenOnly: boolean): void => {
   clearTimeout(timer);
   count += 1;
   useToastStore.setState({ toast: { id: count, message, isSpokenOnly } });
-  timer = setTimeout(() => useToastStore.setState({ toast: null }), SHOWN_FOR);
+  timer = setTimeout(hideToast, SHOWN_FOR);
 };
 
 export const showToast = (message: string): void => post(message, false);

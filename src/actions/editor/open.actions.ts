@@ -12,6 +12,7 @@ import {
   makeRoomForDraft,
 } from '@/actions/drafts.actions';
 import type { EditorRequest } from '@/actions/navigation.actions';
+import { hideToast } from '@/actions/toast.actions';
 import { EVENING, movedEntryAt } from '@/helpers/editor/moment';
 import { waitingQuestion } from '@/helpers/editor/questions';
 import { carriableById } from '@/helpers/inspiration/carriables';
@@ -145,6 +146,8 @@ export const openDraft = async (
 ): Promise<void> => {
   const { id } = request;
   if (id && id === getState().draft?.id) return;
+  // What was said about the last screen would take a line from the writing.
+  hideToast();
   const open = async (): Promise<void> => {
     await flushDraft();
     await waitFor(useDraftsStore, hasLoaded);
