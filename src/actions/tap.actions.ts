@@ -1,7 +1,7 @@
 import type { Tap } from '@/stores/tap.store';
 import { useTapStore } from '@/stores/tap.store';
 
-const DOUBLE_TAP_MS = 350;
+const DOUBLE_TAP_MS = 450;
 
 /** How far a thumb strays between the halves of a double tap. */
 export const TAP_REACH = 22;

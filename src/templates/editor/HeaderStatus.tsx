@@ -19,23 +19,26 @@ const STATUS: Record<DraftStatus, string> = {
   failed: 'Draft not saved',
 };
 
-export const DraftStatusText = (): ReactElement => (
-  <AppText
-    isCapped
-    variant="caption"
-    tone="muted"
-    numberOfLines={1}
-    className="shrink"
-  >
-    {useEditorStore(({ draftStatus }) => STATUS[draftStatus])}
-  </AppText>
-);
+interface DraftStatusTextProps {
+  date?: string;
+}
+
+export const DraftStatusText = ({
+  date,
+}: DraftStatusTextProps): ReactElement => {
+  const status = useEditorStore(({ draftStatus }) => STATUS[draftStatus]);
+  return (
+    <AppText isCapped variant="caption" tone="muted" numberOfLines={1}>
+      {[date, status].filter(Boolean).join(' · ')}
+    </AppText>
+  );
+};
 
 /** The Moon bar's stand-in where room is short. It opens the date panel, and the title with it. */
 export const HeaderMoon = (): ReactElement => {
   const { entryAt, phaseAngle, phaseName } = useDraftMoment();
   const isOpen = useEditorStore((state) => state.isDatePanelOpen);
-  const hasStatus = useEditorStore(({ draftStatus }) => draftStatus !== 'none');
+
   const isNarrow = useIsNarrow();
 
   return (
@@ -50,13 +53,9 @@ export const HeaderMoon = (): ReactElement => {
         <AppText isCapped variant="small" numberOfLines={1}>
           {phaseLabel(phaseName)}
         </AppText>
-        <View className="flex-row gap-1">
-          <AppText isCapped variant="caption" tone="muted">
-            {formatDay(entryAt, isNarrow ? 'D MMM' : 'ddd D MMM') +
-              (hasStatus ? ' ·' : '')}
-          </AppText>
-          <DraftStatusText />
-        </View>
+        <DraftStatusText
+          date={formatDay(entryAt, isNarrow ? 'D MMM' : 'ddd D MMM')}
+        />
       </View>
     </Captioned>
   );

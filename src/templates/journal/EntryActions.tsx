@@ -27,7 +27,7 @@ export const EntryActions = ({ entry }: EntryActionsProps): ReactElement => {
   return (
     <View className="flex-row flex-wrap gap-2 py-3">
       {editedAt && (
-        <AppText variant="small" tone="quote" className="w-full">
+        <AppText isCapped variant="small" tone="quote" className="w-full">
           {`Unsaved changes from ${formatDate(editedAt)} are waiting. Edit continues them.`}
         </AppText>
       )}
