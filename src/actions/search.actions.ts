@@ -1,11 +1,11 @@
 import { renewedRange } from '@/helpers/journal/dateRanges';
-import { hasFilters, matches, remainderOf } from '@/helpers/journal/search';
+import { startScan } from '@/helpers/journal/scan';
+import { hasFilters, remainderOf } from '@/helpers/journal/search';
 import { parseQuery } from '@/helpers/text/terms';
 import { phoneDay } from '@/helpers/time/wallTime';
 import { inSlices } from '@/services/scheduler.service';
 import { useJournalStore } from '@/stores/journal.store';
 import { useSearchStore } from '@/stores/search.store';
-import type { Entry } from '@/types/entry';
 import type { Filters } from '@/types/search';
 import { NO_FILTERS } from '@/types/search';
 
@@ -33,20 +33,17 @@ export const runSearch = async (isNewQuestion = false): Promise<void> => {
 
   const among = useJournalStore.getState().entries;
   const remainder = found?.among === among && remainderOf(search, found);
-  const entries: Entry[] = [];
+  const list = remainder ? found.entries : among;
+  const { entries, visit } = startScan(list, remainder || search);
   let shown = isNewQuestion ? 0 : Infinity;
-  const isComplete = await inSlices(
-    remainder ? found.entries : among,
-    (entry) => matches(entry, remainder || search) && entries.push(entry),
-    {
-      isWanted: () => run === latestRun,
-      onProgress: () => {
-        if (entries.length <= shown * 4) return;
-        shown = entries.length;
-        setState({ found: { ...search, entries: [...entries], among: null } });
-      },
+  const isComplete = await inSlices(list, visit, {
+    isWanted: () => run === latestRun,
+    onProgress: () => {
+      if (entries.length <= shown * 4) return;
+      shown = entries.length;
+      setState({ found: { ...search, entries: [...entries], among: null } });
     },
-  );
+  });
   if (isComplete && run === latestRun)
     setState({ found: { ...search, entries, among } });
 };

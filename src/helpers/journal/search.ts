@@ -4,6 +4,7 @@ import { fold } from '@/helpers/text/fold';
 import { hasTerm, implies, termKey } from '@/helpers/text/terms';
 import type { Entry } from '@/types/entry';
 import type { Filters, Search } from '@/types/search';
+import { NO_FILTERS } from '@/types/search';
 
 import { isWithin } from './cycles';
 
@@ -42,7 +43,7 @@ export const remainderOf = (next: Search, last: Search): Search | null =>
   next.filters === last.filters &&
   last.terms.every((term) => implies(next.terms, term))
     ? {
-        ...next,
+        filters: NO_FILTERS,
         terms: next.terms.filter((term) => !implies(last.terms, term)),
       }
     : null;

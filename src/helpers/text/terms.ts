@@ -11,20 +11,23 @@ export interface Span {
 const UNSPACED =
   '[\\u0e00-\\u109f\\u1780-\\u17ff\\u3000-\\u30ff\\u3400-\\u9fff\\u{20000}-\\u{3ffff}]';
 const WORD_CHARACTER = `(?!${UNSPACED})[\\p{L}\\p{N}\\p{M}]`;
-const WORD_EDGE = `(?!(?<=${WORD_CHARACTER})${WORD_CHARACTER})`;
+// Latin letters are tried first, since the full class is slow without a JIT.
+const WORD_EDGE = `(?!(?<=[a-z])[a-z]|(?<=${WORD_CHARACTER})${WORD_CHARACTER})`;
 /** White space short of an empty line. */
 const GAP = '(?![^\\S\\n]*\\n\\s*\\n)\\s+';
 
 const escapeRegExp = (text: string): string =>
   text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
-const phraseOf = (words: string[]): Term => ({
-  word: words[0],
-  phrase: new RegExp(
-    WORD_EDGE + words.map(escapeRegExp).join(GAP) + WORD_EDGE,
-    'uy',
-  ),
-});
+const phraseOf = (words: string[]): Term => {
+  const [first, ...others] = words.map(escapeRegExp);
+  // A pattern that starts with plain text can skip ahead to it.
+  const opening = `${first}(?<=${WORD_EDGE}${first})`;
+  return {
+    word: words[0],
+    phrase: new RegExp([opening, ...others].join(GAP) + WORD_EDGE, 'gu'),
+  };
+};
 
 export const termKey = ({ word, phrase }: Term): string =>
   phrase?.source ?? word;
@@ -49,13 +52,12 @@ export const findTerm = (
   { word, phrase }: Term,
   from = 0,
 ): Span | null => {
-  let start = folded.indexOf(word, from);
-  for (; start >= 0; start = folded.indexOf(word, start + 1)) {
-    if (!phrase) return { start, end: start + word.length };
-    phrase.lastIndex = start;
-    if (phrase.test(folded)) return { start, end: phrase.lastIndex };
-  }
-  return null;
+  const start = folded.indexOf(word, from);
+  if (start < 0) return null;
+  if (!phrase) return { start, end: start + word.length };
+  phrase.lastIndex = start;
+  const match = phrase.exec(folded);
+  return match && { start: match.index, end: phrase.lastIndex };
 };
 
 export const hasTerm = (folded: string, term: Term): boolean =>
