@@ -30,6 +30,8 @@ export interface PageIndex {
 }
 
 const PAGES_PER_READ = 4;
+/** The latest page may be nearly empty, and two fill a screen. */
+const PAGES_IN_FIRST_READ = 2;
 
 export const emptyIndex = (set: number): PageIndex => ({
   pointer: null,
@@ -100,13 +102,14 @@ export const buildPageIndex = async (
 
   // The first slice is one read long, so that the newest entries show at once.
   let sliceEnd = 0;
-  for (let at = 0; at < keys.length; at += PAGES_PER_READ) {
+  let size = PAGES_IN_FIRST_READ;
+  for (let at = 0; at < keys.length; at += size, size = PAGES_PER_READ) {
     if (at > 0 && performance.now() >= sliceEnd) {
       await yieldToUi();
       sliceEnd = performance.now() + SLICE_MS;
     }
     const read = await Promise.all(
-      keys.slice(at, at + PAGES_PER_READ).map((key) => indexPage(index, key)),
+      keys.slice(at, at + size).map((key) => indexPage(index, key)),
     );
     onEntries?.(read.flat());
   }

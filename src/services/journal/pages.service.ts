@@ -30,8 +30,11 @@ export interface Page {
 
 export const EMPTY_PAGE: Page = { entries: [], badRows: [] };
 
+let compiledSchema: typeof entrySchema | undefined;
+
 const entryFrom = (row: unknown): Entry | undefined => {
-  const entry = entrySchema.safeParse(row).data;
+  compiledSchema ??= z.compile(entrySchema);
+  const entry = compiledSchema.safeParse(row).data;
   if (entry) return entry;
   const writing = writingSchema.safeParse(row).data;
   return writing && stampWithMoon(writing);
