@@ -41,7 +41,6 @@ export const cityFrom = (row: string, areas: readonly Area[]): City => {
 
 /** 0 for its own name in full, 1 for another, 2 and 3 for a part of those, and -1 for no match. */
 const rankOf = ({ namesKey, areaKey }: City, words: string[]): number => {
-  if (!words.some((word) => namesKey.includes(word))) return -1;
   const isPart = (name: string): boolean =>
     words.some((word) => name.includes(word)) &&
     words.every((word) => name.includes(word) || areaKey.includes(word));
@@ -49,12 +48,10 @@ const rankOf = ({ namesKey, areaKey }: City, words: string[]): number => {
   const isWhole = (name: string): boolean =>
     typed.startsWith(`${name.trimEnd()} `) && isPart(name);
   const [own, ...others] = namesKey.split('|');
-  return [
-    isWhole(own),
-    others.some(isWhole),
-    isPart(own),
-    others.some(isPart),
-  ].indexOf(true);
+  if (isWhole(own)) return 0;
+  if (others.some(isWhole)) return 1;
+  if (isPart(own)) return 2;
+  return others.some(isPart) ? 3 : -1;
 };
 
 /**
@@ -67,6 +64,15 @@ export const searchCities = (
 ): City[] => {
   const words = keyOf(query).match(/ \S+/g) ?? [];
   const byRank: City[][] = [[], [], [], []];
-  for (const city of cities) byRank[rankOf(city, words)]?.push(city);
+  const candidates = words.reduce(
+    (left, word) =>
+      left.filter(
+        ({ namesKey, areaKey }) =>
+          namesKey.includes(word) ||
+          (words.length > 1 && areaKey.includes(word)),
+      ),
+    words.length ? cities : [],
+  );
+  for (const city of candidates) byRank[rankOf(city, words)]?.push(city);
   return byRank.flat().slice(0, MOST_SHOWN);
 };
