@@ -2,6 +2,11 @@ const { readdirSync } = require('node:fs');
 
 process.env.TZ = 'Europe/Lisbon';
 
+// Each test file leaves a whole app behind, and V8 lets gigabytes of them pile up. Freeing
+// those takes a worker longer than Jest gives it to exit. Workers inherit this flag, with
+// which `logHeapUsage` collects after each file.
+process.execArgv.push('--expose-gc');
+
 const UNTRANSPILED = [
   '(jest-)?react-native',
   '@react-native',
@@ -33,6 +38,7 @@ const project = (platform, roots) => ({
 });
 
 module.exports = {
+  logHeapUsage: true,
   testTimeout: 120_000,
   projects: [
     project('ios', ['src', 'dev', 'test']),
