@@ -30,6 +30,7 @@ const Key = ({
 }: KeyProps): ReactElement => (
   <Touch
     {...rest}
+    repeats
     aria-label={label}
     className={`h-14 w-20 items-center justify-center rounded-lg ${surface}`}
   >
