@@ -37,6 +37,7 @@ for (const viewport of [NARROW, PHONE, TABLET]) {
       );
       await tapTimes(button(page, 'Undo'), 8);
       await expect(body(page)).toHaveValue(text);
+      await expect(body(page)).toBeFocused();
     });
 
     test('a double tap opens Emotions and chooses one, while the chips and Done hold still', async ({

@@ -26,6 +26,10 @@
       #root {
         display: flex;
       }
+      /* A disabled button would swallow the press that its toolbar cancels to keep focus. */
+      button:disabled * {
+        pointer-events: none !important;
+      }
       ::highlight(quote) {
         color: #bcd6ad;
       }

@@ -331,3 +331,61 @@ describe('a restore’s report', () => {
     });
   });
 });
+
+test('Write never resumes a draft that has become an entry', async () => {
+  await openApp();
+  disk.fail('removeItem');
+  await writeEntry('The first entry.');
+  disk.before = null;
+  await writeEntry('Another.');
+
+  expect(bodies(disk.entries())).toEqual(['Another.', 'The first entry.']);
+});
+
+test('a Save that changes nothing does not outrank the tablet’s newer text', async () => {
+  await openApp({ url: `/editor?id=${entry.id}`, entries: [entry] });
+  await press('Save');
+
+  expect([disk.entries(), disk.drafts()]).toEqual([[entry], []]);
+});
+
+test('a tablet’s draft that grows from backup to backup stays one copy, and goes when it is finished', async () => {
+  const own = aDraft({ body: 'Start phone', updatedAt: EARLIER });
+  await openApp({ url: '/settings', drafts: [own] });
+  await restore({ drafts: [{ ...own, body: 'Start tablet' }] }, 'Merge');
+  await restore(
+    { drafts: [{ ...own, body: 'Start tablet more', updatedAt: LATER }] },
+    'Merge',
+  );
+  expect(bodies(disk.drafts())).toEqual(['Start phone', 'Start tablet more']);
+  await restore(
+    {
+      entries: [
+        anEntry({ ...own, body: 'Start tablet more done', updatedAt: LATEST }),
+      ],
+    },
+    'Merge',
+  );
+
+  expect(bodies(disk.drafts())).toEqual(['Start phone']);
+});
+
+test('Merge counts truly after a read that failed at launch', async () => {
+  disk.fail('getItem', 'earthshine:page:');
+  await openApp({ url: '/settings', entries: [entry] });
+  disk.before = null;
+  await restore({ entries: [entry] }, 'Merge');
+
+  expect(sees('0 entries added, 1 skipped.')).toBe(true);
+});
+
+test('Replace is not offered before the journal is counted', async () => {
+  disk.slow('earthshine:page:', 3000);
+  await openApp({ url: '/settings', entries: [entry] });
+  await restore({});
+  expect(buttons('Replace')).toEqual([]);
+  await wait(3000);
+  await press('Replace');
+
+  expect(sees(/^The 1 entry on this device/)).toBe(true);
+});

@@ -106,3 +106,14 @@ test('an entry stays when there is no room to keep its copy', async () => {
   expect(disk.entries()).toEqual([entry]);
   expect(sees(/could not be deleted/)).toBe(true);
 });
+
+test('a full store can be freed, after a second question', async () => {
+  disk.fail('setItem', 'earthshine:deleted:');
+  await deleteIt({ drafts: [aDraft()] });
+  await press('Delete for good');
+  expect(disk.entries()).toEqual([]);
+  for (const name of ['Write', 'Discard draft', 'Discard', 'Delete for good'])
+    await press(name);
+
+  expect(disk.drafts()).toEqual([]);
+});

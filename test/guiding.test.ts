@@ -213,3 +213,19 @@ describe('taps on a phone', () => {
     expect(textOf()).toBe('');
   });
 });
+
+test('an untouched Editor for a past day is for that day after a reload', async () => {
+  await openApp({ url: '/editor?day=2027-01-10&id=never-stored' });
+
+  expect(await save()).toBe('2027-01-10T21:00:00+00:00');
+});
+
+test('a title that has had focus does not take it again when iOS builds its view anew', async () => {
+  await openApp({
+    url: '/editor',
+    drafts: [aDraft({ place: { focus: 'title' } })],
+  });
+
+  expect(keyboard.focusedName()).toBe('Title');
+  expect(screen.getByLabelText('Title').props.autoFocus).toBe(false);
+});

@@ -6,7 +6,7 @@ import { device } from './support/device';
 import { disk } from './support/disk';
 import { BODY, write, writeEntry } from './support/editor';
 import { files } from './support/files';
-import { anEntry } from './support/fixtures';
+import { aDraft, anEntry } from './support/fixtures';
 
 const SILENT = /storage is not answering/i;
 
@@ -96,3 +96,32 @@ test.each(['fail', 'hang'])(
     expect(JSON.parse(files.shared[0].text).entries).toHaveLength(1);
   },
 );
+
+test('trying a stalled Replace again does not erase an entry that is saved afterwards', async () => {
+  await openApp({ url: '/settings' });
+  disk.hang('setItem', 'earthshine:page:');
+  files.chosen = { content: backupText({ entries: [anEntry()] }) };
+  for (const name of ['Restore from backup', 'Replace', 'Replace'])
+    await press(name);
+  for (const name of ['Try again', 'Close']) {
+    await wait(9900);
+    await press(name);
+  }
+  await press('Back');
+  await writeEntry('Tonight.');
+  await answer();
+
+  expect(disk.entries()).toHaveLength(2);
+});
+
+test('a Discard that lands late closes the Editor, and leaves no draft', async () => {
+  await openApp({ url: '/editor', drafts: [aDraft()] });
+  disk.hang('setItem', 'earthshine:deleted:');
+  await press('Discard draft');
+  await press('Discard');
+  await wait(12_000);
+  await answer();
+
+  expect([disk.drafts().length, disk.deleted().length]).toEqual([0, 1]);
+  expect(screen).toHavePathname('/');
+});

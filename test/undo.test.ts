@@ -4,6 +4,7 @@ import {
   openApp,
   press,
   restartApp,
+  sees,
   wait,
 } from './support/app';
 import { disk } from './support/disk';
@@ -16,7 +17,7 @@ import {
   write,
 } from './support/editor';
 import { files } from './support/files';
-import { aDraft } from './support/fixtures';
+import { aDraft, anEntry } from './support/fixtures';
 import { keyboard } from './support/keyboard';
 
 const LONG = 'The tide came in over the flats while we talked. '.repeat(40);
@@ -94,3 +95,29 @@ test.each([[['Save']], [['Discard draft', 'Discard']]])(
     ).not.toContain('regret');
   },
 );
+
+test('in an edit, a new paragraph lost to a stray Undo comes back after a restart', async () => {
+  const entry = anEntry();
+  await openApp({ url: `/editor?id=${entry.id}`, entries: [entry] });
+  await write(entry.body + LONG);
+  await press('Undo');
+  await press('Close');
+  await restartApp({ url: `/entry/${entry.id}` });
+  expect(sees(/^Unsaved changes/)).toBe(false);
+  await press('Edit');
+  await press('Redo');
+  expect(textOf()).toBe(entry.body + LONG);
+  await press('Undo');
+  await press('Save');
+
+  expect(disk.drafts()).toEqual([]);
+});
+
+test('discarding an emptied draft promises nothing that it does not keep', async () => {
+  await openApp({ url: '/editor', drafts: [aDraft({ body: LONG })] });
+  await write('');
+  await press('Discard draft');
+
+  expect(sees(/Recently deleted/)).toBe(false);
+  expect(sees(/Undo could bring back goes for good/)).toBe(true);
+});

@@ -1,9 +1,15 @@
-import { besideEntry, forkOf, onArrival } from '@/helpers/journal/copies';
+import {
+  besideEntry,
+  forkOf,
+  isAbsorbed,
+  isFork,
+  onArrival,
+} from '@/helpers/journal/copies';
 import { draftOf, readsTheSame } from '@/helpers/journal/drafts';
 import { isIncomplete } from '@/helpers/journal/reading';
 import { writeEntry } from '@/services/journal/journal.service';
 import { POINTER_KEY } from '@/services/journal/pointer.service';
-import { logError } from '@/services/log.service';
+import { logAndReturn, logError } from '@/services/log.service';
 import { enqueue } from '@/services/scheduler.service';
 import { useDraftsStore } from '@/stores/drafts.store';
 import { useEditorStore } from '@/stores/editor.store';
@@ -89,6 +95,11 @@ export const reconcileDraft = async (
   }
 };
 
+export const reconcileWithEntry = async (id: string): Promise<void> => {
+  const entry = findEntry(id);
+  if (entry && canTrustEntries()) await reconcileDraft(id, entry);
+};
+
 export const reconcileDrafts = async (): Promise<void> => {
   const { drafts } = useDraftsStore.getState();
   if (!drafts.length) return;
@@ -100,6 +111,9 @@ export const reconcileDrafts = async (): Promise<void> => {
       useJournalStore.getState() === journal ? entries.get(id) : findEntry(id);
     // An entry that is not there may be on a page that could not be read.
     if (entry || !isIncomplete(journal)) await reconcileDraft(id, entry);
+    const fork = !entry && isFork(id) && !isInEditor(id) && findDraft(id);
+    if (fork && isAbsorbed(fork, useJournalStore.getState().entries))
+      await deleteDraft(fork).catch(logAndReturn('drafts.delete'));
   }
 };
 

@@ -1,5 +1,10 @@
-import { adviceFor } from '@/helpers/errors';
-import { draftOf, isBlank, readsTheSame } from '@/helpers/journal/drafts';
+import { adviceFor, WriteError } from '@/helpers/errors';
+import {
+  draftOf,
+  isBlank,
+  nextVersion,
+  readsTheSame,
+} from '@/helpers/journal/drafts';
 import { stampWithMoon } from '@/helpers/journal/entries';
 import { withoutEntry } from '@/helpers/journal/order';
 import { readDeleted, writeDeleted } from '@/services/deleted.service';
@@ -59,6 +64,18 @@ export const removeRecovered = (): Promise<void> =>
     ),
   );
 
+class NoRoomError extends WriteError {}
+
+/** For `.catch`. Deleting is how a full store is freed, so it must not depend on room for a copy. */
+export const offerForGood =
+  (deleteForGood: () => void) =>
+  (error: unknown): never => {
+    if (error instanceof NoRoomError) setState({ deleteForGood });
+    throw error;
+  };
+
+export const dismissForGood = (): void => setState({ deleteForGood: null });
+
 const addDeleted = async (copy: Copy, wasSaved: boolean): Promise<void> => {
   // Left by an earlier try that failed halfway.
   const twins = getState().items.filter(
@@ -67,7 +84,11 @@ const addDeleted = async (copy: Copy, wasSaved: boolean): Promise<void> => {
       item.wasSaved === wasSaved &&
       readsTheSame(item, copy),
   );
-  const added = await writeDeleted(copy, wasSaved, Date.now());
+  const added = await writeDeleted(copy, wasSaved, Date.now()).catch(
+    (error) => {
+      throw new NoRoomError(error);
+    },
+  );
   setState(({ items }) => ({ items: [added, ...items] }));
   await removeForGood(twins);
 };
@@ -75,15 +96,19 @@ const addDeleted = async (copy: Copy, wasSaved: boolean): Promise<void> => {
 const moveDraft = async (
   draft: Draft,
   held: Draft | undefined,
+  isForGood: boolean,
 ): Promise<void> => {
-  if (!isBlank(draft)) await addDeleted(draft, false);
+  if (!isForGood && !isBlank(draft)) await addDeleted(draft, false);
   if (held) await deleteDraft(held);
 };
 
 /** Rejects, with the draft still there, when it could not be moved. */
-export const moveDraftToDeleted = (draft: Draft): Promise<void> => {
+export const moveDraftToDeleted = (
+  draft: Draft,
+  isForGood = false,
+): Promise<void> => {
   const held = findDraft(draft.id);
-  return exclusively(() => moveDraft(draft, held));
+  return exclusively(() => moveDraft(draft, held, isForGood));
 };
 
 /** Runs one request of the person's, and says how it went. */
@@ -102,15 +127,23 @@ const perform = (
 };
 
 /** Moves an entry to Recently deleted, with any unsaved edit of it. */
-export const deleteEntry = (id: string): Promise<void> =>
+export const deleteEntry = (id: string, isForGood = false): Promise<void> =>
   perform(async () => {
-    await removeEntry(id, (stored) => addDeleted(draftOf(stored, true), true));
+    await removeEntry(
+      id,
+      isForGood
+        ? undefined
+        : (stored) => addDeleted(draftOf(stored, true), true),
+    ).catch(offerForGood(() => deleteEntry(id, true)));
     useJournalStore.setState(({ entries }) => ({
       entries: withoutEntry(entries, id),
     }));
     const edit = findDraft(id);
     // An edit that will not go stays in the Journal, where it can be discarded.
-    if (edit) await moveDraft(edit, edit).catch(logAndReturn('drafts.delete'));
+    if (edit)
+      await moveDraft(edit, edit, isForGood).catch(
+        logAndReturn('drafts.delete'),
+      );
     return 'Entry deleted';
   }, 'The entry could not be deleted.');
 
@@ -118,13 +151,15 @@ export const recover = (item: Deleted): Promise<void> =>
   perform(async () => {
     if (!canTrustEntries()) throw new Error('The journal could not be read.');
     const entry = stampWithMoon(item);
+    // As of now, so that no later copy is taken to have superseded it.
+    const copy = { ...item, updatedAt: nextVersion(item, Date.now()) };
     let done = 'Entry recovered';
     if (
       item.wasSaved &&
       (await saveEntry(entry, (stored) => readsTheSame(stored, entry)))
     )
       await reconcileDraft(entry.id, entry);
-    else if (await admitCopy(draftOf(item, item.isEdit, item.baseVersions)))
+    else if (await admitCopy(draftOf(copy, item.isEdit, item.baseVersions)))
       done = 'Recovered as a draft in the Journal';
     else done = 'Its words are already in the Journal';
     await removeForGood([item]).catch(logAndReturn('deleted.remove'));

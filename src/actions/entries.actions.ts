@@ -7,7 +7,7 @@ import { logAndReturn } from '@/services/log.service';
 import { useJournalStore } from '@/stores/journal.store';
 import type { Draft, Entry } from '@/types/entry';
 
-import { reconcileDraft } from './copies.actions';
+import { findEntry, reconcileDraft } from './copies.actions';
 import { deleteDraft } from './drafts.actions';
 
 /** False when the stored version is one that may not be replaced. Rejects when the entry could not be stored. */
@@ -28,7 +28,12 @@ export const saveEntry = async (
  */
 export const saveAsEntry = async (draft: Draft): Promise<Entry> => {
   const createdAt = draft.isEdit ? draft.createdAt : new Date().toISOString();
-  const entry = stampWithMoon({ ...draft, createdAt });
+  const saved = draft.isEdit ? findEntry(draft.id) : undefined;
+  // A new version of the same words would outrank another device's real changes.
+  const entry =
+    saved && readsTheSame(saved, draft)
+      ? saved
+      : stampWithMoon({ ...draft, createdAt });
   if (
     await saveEntry(
       entry,

@@ -1,26 +1,18 @@
-import { withUnsetFrom } from '@/helpers/backup/preferences';
-import { adviceFor, UnconfirmedError } from '@/helpers/errors';
-import { isNewer } from '@/helpers/journal/copies';
-import { draftOf, readsTheSame } from '@/helpers/journal/drafts';
-import { isIncomplete } from '@/helpers/journal/reading';
-import { countEntries, countOf, formatNumber } from '@/helpers/text/words';
 import type { Backup } from '@/services/backup.service';
 import { readBackup } from '@/services/backup.service';
 import { pickFile } from '@/services/files.service';
-import {
-  mergeEntries,
-  replaceEntries,
-} from '@/services/journal/journal.service';
-import { logAndReturn, logError } from '@/services/log.service';
-import { watchForStall } from '@/services/storage.service';
+import { logError } from '@/services/log.service';
+import { unlessStalled } from '@/services/storage.service';
 import { useJournalStore } from '@/stores/journal.store';
-import type { Draft, Entry } from '@/types/entry';
-import type { OnProgress } from '@/types/files';
-import type { Preferences } from '@/types/preferences';
+import { hasLoaded, waitFor } from '@/stores/waitFor';
 
-import { admitCopy, canTrustEntries, exclusively } from './copies.actions';
-import { reloadJournal } from './journal.actions';
-import { storePreferences } from './preferences.actions';
+import type { Restore } from './applyBackup.actions';
+import {
+  applyMerge,
+  applyReplace,
+  restoreAndReport,
+} from './applyBackup.actions';
+import { exclusively } from './copies.actions';
 import {
   reasonFor,
   report,
@@ -33,10 +25,10 @@ export const chooseBackup = async (): Promise<void> => {
   try {
     await pickFile((file) =>
       withProgress('Checking the backup', async (onProgress) => {
-        showTransfer({
-          step: 'choosing',
-          backup: await readBackup(file, onProgress),
-        });
+        const backup = await readBackup(file, onProgress);
+        // The choice says how many entries are here.
+        await waitFor(useJournalStore, hasLoaded);
+        showTransfer({ step: 'choosing', backup });
       }),
     );
   } catch (error) {
@@ -48,165 +40,39 @@ export const chooseBackup = async (): Promise<void> => {
   }
 };
 
-/** What a restore has to say, a sentence at a time. */
-interface Outcome {
-  sentences: string[];
-  isFinished: boolean;
-}
+const RESTORING = 'Restoring your journal';
 
-const fallShort = (outcome: Outcome, sentence: string): void => {
-  outcome.sentences.push(sentence);
-  outcome.isFinished = false;
-};
-
-/** Stores the copies that are new here, and says how many those were. */
-const admitAll = async (
-  copies: readonly Draft[],
-  outcome: Outcome,
-): Promise<number> => {
-  let admitted = 0;
-  let failed = 0;
-  for (const copy of copies) {
-    const draft = await admitCopy(copy).catch(
-      logAndReturn('restore.draft', 'failed'),
-    );
-    if (draft === 'failed') failed += 1;
-    else if (draft) admitted += 1;
-  }
-  if (failed)
-    fallShort(
-      outcome,
-      `${countOf(failed, 'draft')} could not be stored, so keep the file.`,
-    );
-  return admitted;
-};
-
-const restoreDrafts = async (
-  { drafts }: Backup,
-  outcome: Outcome,
-): Promise<void> => {
-  const admitted = await admitAll(drafts, outcome);
-  if (admitted)
-    outcome.sentences.push(`${countOf(admitted, 'draft')} came back too.`);
-};
-
-const restorePreferences = (
-  change: (current: Preferences) => Partial<Preferences>,
-  outcome: Outcome,
-): Promise<void> =>
-  storePreferences(change).catch((error) => {
-    logError('restore.preferences', error);
-    fallShort(outcome, 'The backup’s settings could not be stored.');
-  });
-
-/** Gives the write's error, if any. Part of it may have landed all the same, so the journal is read again. */
-const writeAndReload = async (write: Promise<unknown>): Promise<unknown> => {
-  const failure = await write.then(
-    () => null,
-    (error) => {
-      logError('restore.entries', error);
-      return error;
-    },
-  );
-  await reloadJournal();
-  if (failure instanceof UnconfirmedError || !canTrustEntries())
-    throw new UnconfirmedError();
-  return failure;
-};
-
-const entriesById = (): Map<string, Entry> =>
-  new Map(useJournalStore.getState().entries.map((entry) => [entry.id, entry]));
-
-type Restore = (
-  backup: Backup,
-  outcome: Outcome,
-  onProgress: OnProgress,
-) => Promise<void>;
-
-const merge: Restore = async (backup, outcome, onProgress) => {
-  const before = entriesById();
-  // First, since the journal is no longer empty when an interrupted Merge is run again.
-  if (!before.size && !isIncomplete(useJournalStore.getState()))
-    await restorePreferences(
-      (current) => withUnsetFrom(backup, current),
-      outcome,
-    );
-
-  const failure = await writeAndReload(
-    mergeEntries(backup.entries, onProgress),
-  );
-
-  const after = entriesById();
-  const missing = backup.entries.filter(({ id }) => !after.has(id)).length;
-  const added = backup.entries.filter(
-    ({ id }) => after.has(id) && !before.has(id),
-  ).length;
-  outcome.sentences.unshift(
-    `${countEntries(added)} added, ${formatNumber(backup.entries.length - added - missing)} skipped.`,
-  );
-
-  const newer = backup.entries.filter((entry) => {
-    const own = after.get(entry.id);
-    return own && isNewer(entry, own) && !readsTheSame(entry, own);
-  });
-  const edits = await admitAll(
-    newer.map((entry) => draftOf(entry, true)),
-    outcome,
-  );
-  if (edits)
-    outcome.sentences.push(
-      `The file has newer text for ${countEntries(edits)}. It waits in the Journal as ${edits === 1 ? 'an unsaved edit' : 'unsaved edits'}.`,
-    );
-  if (!missing) return restoreDrafts(backup, outcome);
-  fallShort(
-    outcome,
-    `${countEntries(missing)} could not be added, and nothing in your journal was lost. Merging the same file again adds the rest. ${adviceFor(failure)}`,
-  );
-};
-
-const replace: Restore = async (backup, outcome, onProgress) => {
-  const { entries, profile, settings } = backup;
-  const failure = await writeAndReload(replaceEntries(entries, onProgress));
-  if (failure)
-    return fallShort(
-      outcome,
-      `Your journal is as it was. Replace keeps both journals until the new one is whole. ${adviceFor(failure)}`,
-    );
-
-  outcome.sentences.push(
-    `Your journal now has the backup’s ${countEntries(entries.length)}.`,
-  );
-  await restorePreferences(
-    () => ({ profile: { ...profile, onboarded: true }, settings }),
-    outcome,
-  );
-  await restoreDrafts(backup, outcome);
-};
-
+/**
+ * After a stall the person can leave and write. A restore that has begun is ahead of
+ * that writing in the queue. One that has not is called off, since it would erase it.
+ */
 const run = (restore: Restore, backup: Backup): Promise<void> =>
-  withProgress('Restoring your journal', async (onProgress) => {
-    const outcome: Outcome = { sentences: [], isFinished: true };
-    await watchForStall(
-      exclusively(() => restore(backup, outcome, onProgress)),
-      () =>
+  withProgress(RESTORING, (onProgress) => {
+    let state: 'queued' | 'begun' | 'cancelled' = 'queued';
+    const work = exclusively(async () => {
+      if (state === 'cancelled') return;
+      state = 'begun';
+      await restoreAndReport(restore, backup, onProgress);
+    });
+    const watch = (): Promise<void> =>
+      unlessStalled(work).catch((error) => {
+        logError('restore', error);
+        const hasBegun = state === 'begun';
+        if (!hasBegun) state = 'cancelled';
         showTransfer({
           step: 'stalled',
-          message:
-            'The restore has not finished, so keep the file. It goes on if storage answers.',
-          onRetry: () => run(restore, backup),
-        }),
-    ).catch((error) => {
-      logError('restore', error);
-      fallShort(outcome, adviceFor(error));
-    });
-    report(
-      outcome.isFinished ? 'Journal restored' : 'The restore did not finish',
-      outcome.sentences.join(' ').trim(),
-    );
+          message: hasBegun
+            ? 'The restore has not finished, so keep the file. It goes on if storage answers.'
+            : 'The restore has not begun, and your journal is unchanged.',
+          onRetry: () =>
+            hasBegun ? withProgress(RESTORING, watch) : run(restore, backup),
+        });
+      });
+    return watch();
   });
 
 export const mergeBackup = (backup: Backup): Promise<void> =>
-  run(merge, backup);
+  run(applyMerge, backup);
 
 export const replaceWithBackup = (backup: Backup): Promise<void> =>
-  run(replace, backup);
+  run(applyReplace, backup);

@@ -59,7 +59,8 @@ export const useCaret = (
   const isCovered = useIsCovered();
   const isAway = status !== 'editing' || isCovered || isWaiting;
   // A phone ignores focus() until the screen has slid in, but honours this.
-  const [autoFocus] = useState(
+  // It is cleared once used, since iOS builds a hidden field's view anew as it reappears.
+  const [autoFocus, setAutoFocus] = useState(
     () => !isAway && useEditorStore.getState().draft?.place.focus === field,
   );
 
@@ -158,6 +159,7 @@ export const useCaret = (
         if (!hasHadFocus.current) sendSelectionAgain();
       }
       hasHadFocus.current = true;
+      setAutoFocus(false);
       recordFocus(field);
     },
     onBlur: () => {

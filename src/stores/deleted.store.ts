@@ -8,9 +8,12 @@ interface DeletedStore {
   status: LoadStatus;
   /** The last deleted first. */
   items: Deleted[];
+  /** Set while the person is asked about something whose copy there was no room to keep. */
+  deleteForGood: (() => void) | null;
 }
 
 export const useDeletedStore = create<DeletedStore>(() => ({
   status: 'loading',
   items: [],
+  deleteForGood: null,
 }));

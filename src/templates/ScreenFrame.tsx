@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Covered } from '@/components/Covered';
 import { OverlayHost } from '@/components/Overlay';
+import { NoRoomDialog } from '@/templates/journal/NoRoomDialog';
 
 import { TapGuard } from './TapGuard';
 import { ToastOutlet } from './ToastOutlet';
@@ -24,7 +25,10 @@ export const ScreenFrame = ({
   const { bottom } = useSafeAreaInsets();
   return (
     <Covered when={!isFocused}>
-      <OverlayHost>{children}</OverlayHost>
+      <OverlayHost>
+        {children}
+        {isFocused && <NoRoomDialog />}
+      </OverlayHost>
       {/* The Editor has an outlet of its own, which rides above the keyboard. */}
       {route !== 'editor' && (
         <ToastOutlet

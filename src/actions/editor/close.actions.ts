@@ -1,14 +1,10 @@
-import {
-  canTrustEntries,
-  findEntry,
-  reconcileDraft,
-} from '@/actions/copies.actions';
-import { moveDraftToDeleted } from '@/actions/deleted.actions';
+import { reconcileWithEntry } from '@/actions/copies.actions';
+import { moveDraftToDeleted, offerForGood } from '@/actions/deleted.actions';
 import { findDraft } from '@/actions/drafts.actions';
 import { saveAsEntry } from '@/actions/entries.actions';
 import { goBack } from '@/actions/navigation.actions';
 import { showToast } from '@/actions/toast.actions';
-import { adviceFor } from '@/helpers/errors';
+import { adviceFor, StallError } from '@/helpers/errors';
 import { nextVersion } from '@/helpers/journal/drafts';
 import type { EntryProblem } from '@/helpers/journal/rules';
 import { entryProblem } from '@/helpers/journal/rules';
@@ -48,11 +44,11 @@ export const endSession = async (): Promise<void> => {
     warn(adviceFor(error)),
   );
   if (draftStatus === 'failed') warn(advice);
-  if (!id || draftStatus !== 'stored') return;
+  if (!id || draftStatus === 'failed') return;
   // A slow Save may have landed while the draft was open again.
-  const entry = findEntry(id);
-  if (entry && canTrustEntries()) await reconcileDraft(id, entry);
-  if (findDraft(id)) showToast('Draft kept in the Journal');
+  await reconcileWithEntry(id);
+  if (draftStatus === 'stored' && findDraft(id))
+    showToast('Draft kept in the Journal');
 };
 
 const refuse = (problem: EntryProblem | null): void => {
@@ -85,7 +81,9 @@ export const submit = async ({
     const open = getState().draft;
     return open?.id === draft.id && open.updatedAt === draft.updatedAt;
   };
+  let hasStalled = false;
   const fail = (error: unknown): void => {
+    hasStalled = error instanceof StallError;
     logError('editor.submit', error);
     const message = `${failure} ${adviceFor(error)}`;
     if (isUnchanged()) refuse({ field: 'storage', message });
@@ -94,6 +92,7 @@ export const submit = async ({
 
   const done = await watchForStall(task(draft), fail).catch(fail);
   if (!done) return;
+  if (isUnchanged() && hasStalled) dispatch('submit');
   if (isUnchanged() && getState().status === 'submitting') onDone();
   else if (getState().draft?.id === draft.id) {
     setState({ problem: null });
@@ -131,10 +130,12 @@ export const saveDraft = async (): Promise<void> => {
   });
 };
 
-export const discardDraft = (): Promise<void> =>
+export const discardDraft = (isForGood = false): Promise<void> =>
   submit({
     task: async (draft) => {
-      await moveDraftToDeleted(draft);
+      await moveDraftToDeleted(draft, isForGood).catch(
+        offerForGood(() => discardDraft(true)),
+      );
       return 'Draft discarded';
     },
     failure: 'The draft could not be discarded.',

@@ -1,10 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import {
-  canTrustEntries,
-  findEntry,
-  reconcileDraft,
-} from '@/actions/copies.actions';
+import { findEntry, reconcileWithEntry } from '@/actions/copies.actions';
 import { moveDraftToDeleted } from '@/actions/deleted.actions';
 import {
   findDraft,
@@ -19,7 +15,8 @@ import { carriableById } from '@/helpers/inspiration/carriables';
 import {
   blankDraft,
   draftOf,
-  draftToResume,
+  readsTheSame,
+  recentDrafts,
   withPlainLineEnds,
 } from '@/helpers/journal/drafts';
 import { dayOf, isSupportedDay, phoneDay } from '@/helpers/time/wallTime';
@@ -81,13 +78,17 @@ const loadEntry = async (id: string): Promise<Entry | undefined> => {
   return findEntry(id);
 };
 
-const openById = async (id: string, isWanted: () => boolean): Promise<void> => {
+/** Says whether there is a draft or an entry of that id. */
+const openById = async (
+  id: string,
+  isWanted: () => boolean,
+): Promise<boolean> => {
   if (!(await makeRoomForDraft(id)))
     throw new Error('The stored draft could not be read.');
   const isNewEntry = findDraft(id)?.isEdit === false;
   const entry = isNewEntry ? findEntry(id) : await loadEntry(id);
-  if (entry && canTrustEntries()) await reconcileDraft(id, entry);
-  if (!isWanted()) return;
+  await reconcileWithEntry(id);
+  if (!isWanted()) return true;
 
   const held = findDraft(id);
   const origin = entry
@@ -96,10 +97,13 @@ const openById = async (id: string, isWanted: () => boolean): Promise<void> => {
   if (held)
     showHeldDraft(held, {
       origin,
-      resumption: origin && { found: held, carried: null },
+      resumption:
+        origin && !readsTheSame(held, origin)
+          ? { found: held, carried: null }
+          : null,
     });
   else if (origin) showSavedEntry(origin);
-  else showBlankDraft(null);
+  return Boolean(held ?? origin);
 };
 
 /** What a route names. An id that is not the library's may be an entry's. */
@@ -119,7 +123,7 @@ const bringAlong = (carried: Carriable): Resumption['outcome'] => {
 };
 
 const openForWriting = async (
-  { carry, day }: EditorRequest,
+  { id, carry, day }: EditorRequest,
   isWanted: () => boolean,
 ): Promise<void> => {
   const carried = carry ? await loadCarriable(carry) : null;
@@ -127,11 +131,13 @@ const openForWriting = async (
   const now = Date.now();
   const pastDay =
     day && isSupportedDay(day) && day < phoneDay(now) ? day : undefined;
-  const { drafts } = useDraftsStore.getState();
-  const found = draftToResume(
-    drafts.filter(({ entryAt }) => !day || dayOf(entryAt) === day),
-    now,
-  );
+  const found = id
+    ? undefined
+    : recentDrafts(useDraftsStore.getState().drafts, now).find(
+        // One that outlived its Save would overwrite its entry.
+        (draft) =>
+          (!day || dayOf(draft.entryAt) === day) && !findEntry(draft.id),
+      );
   if (!found) return showBlankDraft(carried, pastDay);
 
   showHeldDraft(found, {});
@@ -151,7 +157,8 @@ export const openDraft = async (
   const open = async (): Promise<void> => {
     await flushDraft();
     await waitFor(useDraftsStore, hasLoaded);
-    await (id ? openById(id, isWanted) : openForWriting(request, isWanted));
+    if (!id || !(await openById(id, isWanted)))
+      await openForWriting(request, isWanted);
   };
   const fail = (error: unknown): void => {
     logError('editor.open', error);
@@ -167,8 +174,10 @@ export const startNewDraft = async (): Promise<void> => {
   if (!resumption || resumption.found.id !== getState().draft?.id) return;
   // Any typing, even a word that the keyboard has just committed, ends the resumption.
   if (getState().resumption?.outcome === 'added') stepHistory('undo');
-  void flushDraft();
+  const flushed = flushDraft();
   showBlankDraft(resumption.carried, resumption.pastDay);
+  await flushed;
+  await reconcileWithEntry(resumption.found.id);
 };
 
 /** Moves the unsaved changes to Recently deleted, and opens the entry as it was last saved. */

@@ -3,7 +3,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import type { Copy, Draft, Writing } from '@/types/entry';
 
-import { readsTheSame } from './drafts';
+import { hasRecoverableText, readsTheSame } from './drafts';
 
 export const isNewer = (a: Writing, b: Writing): boolean =>
   Date.parse(a.updatedAt) > Date.parse(b.updatedAt);
@@ -50,8 +50,17 @@ const forkIdOf = ({ id, entryAt, title, body, emotions }: Writing): string => {
   return `${familyOf(id)}-8${hex.slice(0, 3)}-8${hex.slice(3, 6)}-${hex.slice(6, 18)}`;
 };
 
+export const isFork = (id: string): boolean => id[14] === '8';
+
 const areRelated = (a: string, b: string): boolean =>
-  a === b || ((a[14] === '8' || b[14] === '8') && familyOf(a) === familyOf(b));
+  a === b || ((isFork(a) || isFork(b)) && familyOf(a) === familyOf(b));
+
+/** Whether the entry that a fork parted from has since come to hold it all. */
+export const isAbsorbed = (fork: Draft, entries: readonly Writing[]): boolean =>
+  !hasRecoverableText(fork) &&
+  entries.some(
+    (entry) => areRelated(entry.id, fork.id) && supersedes(entry, fork),
+  );
 
 const asUnfinished = (draft: Draft): Draft => ({ ...draft, isEdit: false });
 
@@ -70,7 +79,11 @@ export const besideEntry = (
   entry: Writing | undefined,
 ): Draft | null => {
   if (!entry) return draft.isEdit ? asUnfinished(draft) : draft;
-  if (readsTheSame(draft, entry)) return null;
+  if (readsTheSame(draft, entry)) {
+    // An edit that is back where it began stays for its history, until Save adds a second version.
+    const isUnsaved = draft.isEdit && draft.baseVersions.length === 1;
+    return isUnsaved && hasRecoverableText(draft) ? draft : null;
+  }
   if (!mayReplace(draft, entry))
     return supersedes(entry, draft) ? null : forkOf(draft);
   return draft.isEdit && draft.baseVersions.length
@@ -96,12 +109,19 @@ export const onArrival = (
     return null;
 
   const held = drafts.find(({ id }) => id === copy.id);
-  if (!held)
-    return besideEntry(
-      copy,
-      entries.find(({ id }) => id === copy.id),
-    );
-  return supersedes(copy, held)
-    ? { ...copy, isEdit: held.isEdit, baseVersions: held.baseVersions }
-    : forkOf(copy);
+  if (held && supersedes(copy, held))
+    return { ...copy, isEdit: held.isEdit, baseVersions: held.baseVersions };
+  const placed = held
+    ? forkOf(copy)
+    : besideEntry(
+        copy,
+        entries.find(({ id }) => id === copy.id),
+      );
+  if (!placed || placed.id === copy.id) return placed;
+
+  const earlier = drafts.find(
+    (draft) =>
+      !draft.isEdit && related.includes(draft) && supersedes(copy, draft),
+  );
+  return earlier ? { ...placed, id: earlier.id } : placed;
 };

@@ -1,6 +1,6 @@
 import { linesOf, ownWords } from '@/helpers/text/quotes';
 import { HOUR, phoneTime } from '@/helpers/time/wallTime';
-import type { Draft, Selection, UndoHistory, Writing } from '@/types/entry';
+import type { Draft, Selection, Writing } from '@/types/entry';
 import { NO_HISTORY } from '@/types/entry';
 
 import { writingOf } from './entries';
@@ -81,34 +81,27 @@ export const readsTheSame = (a: Writing, b: Writing): boolean =>
   a.entryAt === b.entryAt &&
   JSON.stringify(a.emotions) === JSON.stringify(b.emotions);
 
-/** How much writing Undo or Redo could bring back. A quote can simply be carried again. */
-const recoverableLength = ({ undo, redo }: UndoHistory): number =>
+/** Whether Undo or Redo could bring back much writing. A quote can simply be carried again. */
+export const hasRecoverableText = ({
+  history: { undo, redo },
+}: Draft): boolean =>
   [
     ...undo.map(({ inserted }) => inserted),
     ...redo.map(({ inserted }) => ownWords(inserted)),
-  ].join('').length;
+  ].join('').length >= WORTH_RECOVERING;
 
 /** A draft is kept once it says something that `origin`, the untouched Editor, did not, or has said much. */
-export const isWorthKeeping = (
-  draft: Draft,
-  origin: Writing | null,
-): boolean => {
-  const isChanged = !(origin && readsTheSame(draft, origin));
-  return draft.isEdit
-    ? isChanged
-    : (isChanged && !isBlank(draft)) ||
-        recoverableLength(draft.history) >= WORTH_RECOVERING;
-};
+export const isWorthKeeping = (draft: Draft, origin: Writing | null): boolean =>
+  ((draft.isEdit || !isBlank(draft)) &&
+    !(origin && readsTheSame(draft, origin))) ||
+  hasRecoverableText(draft);
 
 export const lastTouchedFirst = (drafts: readonly Draft[]): Draft[] =>
   [...drafts].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
 
-/** The unfinished new entry that Write picks up again. */
-export const draftToResume = (
-  drafts: readonly Draft[],
-  now: number,
-): Draft | undefined =>
-  lastTouchedFirst(drafts).find(
+/** The unfinished new entries that Write may pick up again, the latest first. */
+export const recentDrafts = (drafts: readonly Draft[], now: number): Draft[] =>
+  lastTouchedFirst(drafts).filter(
     ({ isEdit, updatedAt }) =>
       !isEdit && Math.abs(now - Date.parse(updatedAt)) <= RESUME_WITHIN,
   );

@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useHasSheet } from '@/hooks/useDraft';
 import { useIsWide } from '@/hooks/useLayout';
+import { KEEPS_FOCUS } from '@/services/focus.service';
 import { textScale } from '@/services/locale.service';
 import { Inspiration } from '@/templates/inspiration/Inspiration';
 import { ToastOutlet } from '@/templates/ToastOutlet';
@@ -50,7 +51,7 @@ export const EditorLayout = (): ReactElement => {
           <ToastOutlet />
         </View>
         {/* It stays mounted under the sheet, so a carry need not build it again. */}
-        <View style={{ display: hasSheet ? 'none' : 'flex' }}>
+        <View {...KEEPS_FOCUS} style={{ display: hasSheet ? 'none' : 'flex' }}>
           <ReflectionBar />
           <EditorToolbar />
         </View>

@@ -14,7 +14,6 @@ import { primaryEmotionOf } from '@/helpers/journal/entries';
 import { capitalise } from '@/helpers/text/words';
 import { useDraft } from '@/hooks/useDraft';
 import { useIsNarrow } from '@/hooks/useLayout';
-import { KEEPS_FOCUS } from '@/services/focus.service';
 import { emotionColors } from '@/theme/colors';
 
 import { EmotionsSheet } from './EmotionsSheet';
@@ -25,7 +24,6 @@ interface HistoryButtonProps {
 
 const HistoryButton = ({ direction }: HistoryButtonProps): ReactElement => (
   <Touch
-    {...KEEPS_FOCUS}
     repeats
     aria-label={capitalise(direction)}
     disabled={useDraft(({ history }) => !history[direction].length)}

@@ -8,6 +8,7 @@ import { openEditor } from '@/actions/navigation.actions';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Confirmation } from '@/components/Confirmation';
+import { readsTheSame } from '@/helpers/journal/drafts';
 import { plainTextOf } from '@/helpers/journal/entries';
 import { IN_RECENTLY_DELETED } from '@/helpers/journal/rules';
 import { formatDate } from '@/helpers/time/format';
@@ -21,7 +22,10 @@ interface EntryActionsProps {
 export const EntryActions = ({ entry }: EntryActionsProps): ReactElement => {
   const [isDeleting, setDeleting] = useState(false);
   const editedAt = useDraftsStore(
-    ({ drafts }) => drafts.find(({ id }) => id === entry.id)?.updatedAt,
+    ({ drafts }) =>
+      drafts.find(
+        (draft) => draft.id === entry.id && !readsTheSame(draft, entry),
+      )?.updatedAt,
   );
 
   return (
