@@ -28,7 +28,7 @@ test('a backup has the published format, and Settings shows its date', async () 
   });
   expect(JSON.parse(files.shared[0].text)).toEqual({
     version: 1,
-    appVersion: '1.0.1',
+    appVersion: '1.1.0',
     exportedAt: expect.stringMatching(/^2027-01-18T21:10:.*Z$/),
     entries: [{ ...fields, draft: false }],
     emotions: [{ entryId: mine.id, ...emotions[0] }],
