@@ -11,8 +11,10 @@ export interface Span {
 const UNSPACED =
   '[\\u0e00-\\u109f\\u1780-\\u17ff\\u3000-\\u30ff\\u3400-\\u9fff\\u{20000}-\\u{3ffff}]';
 const WORD_CHARACTER = `(?!${UNSPACED})[\\p{L}\\p{N}\\p{M}]`;
-// Latin letters are tried first, since the full class is slow without a JIT.
-const WORD_EDGE = `(?!(?<=[a-z])[a-z]|(?<=${WORD_CHARACTER})${WORD_CHARACTER})`;
+// Kept out of each phrase's pattern, since its classes take milliseconds to compile.
+const INSIDE_WORD = new RegExp(`(?<=${WORD_CHARACTER})${WORD_CHARACTER}`, 'uy');
+/** Rules out most near misses before that slower test. */
+const LATIN_EDGE = '(?!(?<=[a-z])[a-z])';
 /** White space short of an empty line. */
 const GAP = '(?![^\\S\\n]*\\n\\s*\\n)\\s+';
 
@@ -22,10 +24,10 @@ const escapeRegExp = (text: string): string =>
 const phraseOf = (words: string[]): Term => {
   const [first, ...others] = words.map(escapeRegExp);
   // A pattern that starts with plain text can skip ahead to it.
-  const opening = `${first}(?<=${WORD_EDGE}${first})`;
+  const opening = `${first}(?<=${LATIN_EDGE}${first})`;
   return {
     word: words[0],
-    phrase: new RegExp([opening, ...others].join(GAP) + WORD_EDGE, 'gu'),
+    phrase: new RegExp([opening, ...others].join(GAP) + LATIN_EDGE, 'g'),
   };
 };
 
@@ -46,6 +48,27 @@ export const parseQuery = (query: string): Term[] =>
     })
     .sort((a, b) => termKey(b).length - termKey(a).length);
 
+const isInsideWord = (text: string, offset: number): boolean => {
+  INSIDE_WORD.lastIndex = offset;
+  return INSIDE_WORD.test(text);
+};
+
+const findPhrase = (
+  folded: string,
+  phrase: RegExp,
+  from: number,
+): Span | null => {
+  phrase.lastIndex = from;
+  for (let match = phrase.exec(folded); match; match = phrase.exec(folded)) {
+    const start = match.index;
+    const end = phrase.lastIndex;
+    if (!isInsideWord(folded, end) && !isInsideWord(folded, start))
+      return { start, end };
+    phrase.lastIndex = start + 1;
+  }
+  return null;
+};
+
 /** A term's first match in folded text, from an offset on. */
 export const findTerm = (
   folded: string,
@@ -54,10 +77,9 @@ export const findTerm = (
 ): Span | null => {
   const start = folded.indexOf(word, from);
   if (start < 0) return null;
-  if (!phrase) return { start, end: start + word.length };
-  phrase.lastIndex = start;
-  const match = phrase.exec(folded);
-  return match && { start: match.index, end: phrase.lastIndex };
+  return phrase
+    ? findPhrase(folded, phrase, start)
+    : { start, end: start + word.length };
 };
 
 export const hasTerm = (folded: string, term: Term): boolean =>
