@@ -239,6 +239,8 @@ for (const viewport of [PHONE, TABLET]) {
 test('a swipe down closes the sheet and keeps the place', async ({ page }) => {
   const place = await startInLongEntry(page);
   await inspire(page);
+  // Hovering waits for the sheet to come to rest.
+  await button(page, 'Close inspiration').hover();
   const { y } = await page
     .getByRole('dialog', { name: 'Inspiration' })
     .boundingBox();

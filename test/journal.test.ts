@@ -216,6 +216,7 @@ test('Delete asks first, reports a failure, and takes the entry’s draft with i
   expect(sees(/could not be deleted/)).toBe(true);
   expect(disk.entries()).toHaveLength(5);
 
+  await press('Cancel');
   disk.before = null;
   await press('Delete');
   await press('Delete');

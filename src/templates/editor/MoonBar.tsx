@@ -15,6 +15,7 @@ import { phaseLabel } from '@/helpers/sky/moon';
 import { moonSummary } from '@/helpers/sky/moonText';
 import { formatMoment } from '@/helpers/time/format';
 import { useDraft, useDraftMoment, useOffersLastNight } from '@/hooks/useDraft';
+import { useIsNarrow } from '@/hooks/useLayout';
 import { useHour12 } from '@/hooks/usePreferences';
 import { useEditorStore } from '@/stores/editor.store';
 
@@ -22,9 +23,10 @@ const Summary = (): ReactElement => {
   const moment = useDraftMoment();
   const isOpen = useEditorStore((state) => state.isDatePanelOpen);
   const offersLastNight = useOffersLastNight();
+  const isTight = useIsNarrow() && offersLastNight;
   const time = formatMoment(
     moment.entryAt,
-    offersLastNight ? 'ddd D MMM' : 'ddd D MMM YYYY',
+    isTight ? 'ddd D MMM' : 'ddd D MMM YYYY',
     useHour12(),
   );
 
@@ -38,9 +40,7 @@ const Summary = (): ReactElement => {
       >
         <MoonLine
           phaseAngle={moment.phaseAngle}
-          label={
-            offersLastNight ? phaseLabel(moment.phaseName) : moonSummary(moment)
-          }
+          label={isTight ? phaseLabel(moment.phaseName) : moonSummary(moment)}
           detail={time}
           icon={isOpen ? 'chevron-up' : 'chevron-down'}
         >
