@@ -214,3 +214,14 @@ test('a large file that is not JSON is refused from its first chunk', async () =
   );
   expect(read).toHaveBeenCalledTimes(1);
 });
+
+test('a page or draft that stays listed with no value can be let go', async () => {
+  const keys = ['earthshine:page:0:1', 'earthshine:draft:x'];
+  disk.fill(Object.fromEntries(keys.map((key) => [key, null])));
+  await openApp({ url: '/settings', entries: many(2) });
+  for (const name of ['Export damaged text', 'Let it go', 'Remove'])
+    await press(name);
+
+  expect(sees(NOTICE)).toBe(false);
+  expect(disk.entries()).toHaveLength(2);
+});

@@ -65,7 +65,7 @@ export const removeDamagedDrafts = (
   enqueue(QUEUE, async () => {
     for (const { key, text } of parts) {
       const stored = await readValue(key, draftSchema);
-      if (stored.state === 'damaged' && stored.text === text)
+      if (stored.state !== 'sound' && unreadablePart(key, stored).text === text)
         await removeKeys([key]);
     }
   });

@@ -54,13 +54,13 @@ export const decodeValue = <T>(
   }
 };
 
-/** A listed key that did not open. Null is a failed read, and so is a missing value, as iOS reports one. */
+/** A listed key that did not open. Null is a failed read. A missing value, as when iOS has lost its file, is damage. */
 export const unreadablePart = (
   key: string,
   stored: Stored<unknown> | null,
 ): UnreadablePart => ({
   key,
-  text: stored && 'text' in stored ? stored.text : null,
+  text: stored && ('text' in stored ? stored.text : ''),
   isNewer: stored?.state === 'newer',
 });
 

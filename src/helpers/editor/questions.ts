@@ -2,7 +2,7 @@ import { promptQuoted } from '@/helpers/inspiration/quoted';
 import { caretAt } from '@/helpers/journal/drafts';
 import { applyChange } from '@/helpers/text/change';
 import type { Question } from '@/helpers/text/quotes';
-import { asQuote, questionsIn } from '@/helpers/text/quotes';
+import { ANSWER_ROOM, asQuote, questionsIn } from '@/helpers/text/quotes';
 import type { Draft } from '@/types/entry';
 
 /** Where the quote starts that this offset is in or under. Cheap enough for every keystroke. */
@@ -47,24 +47,19 @@ export const reflectionAt = ({
 export const lineEndAt = (body: string, offset: number): number =>
   `${body}\n`.indexOf('\n', offset);
 
-/** A blank line, the line to answer on, and another blank line. */
-const ROOM = '\n\n\n\n';
-
-/** Where an answer's first paragraph ends. Null while its line is empty, even if earlier writing follows. */
+/** Where an answer's first paragraph ends. Null while there is none. */
 export const answerEnd = (
   body: string,
   { answer, end }: Question,
 ): number | null =>
-  answer && !body.startsWith(ROOM, end)
-    ? lineEndAt(body, body.indexOf(answer, end))
-    : null;
+  answer ? lineEndAt(body, body.indexOf(answer, end)) : null;
 
 /** The caret in a question's answer, or on an empty line under it, made anew if it has gone. */
 export const withCaretUnder = (draft: Draft, question: Question): Draft => {
   const { body, place } = draft;
   const { end, next } = question;
   const answered = answerEnd(body, question);
-  const room = next < body.length ? ROOM : ROOM.slice(2);
+  const room = next < body.length ? ANSWER_ROOM : ANSWER_ROOM.slice(2);
   const missing = answered ? '' : room.slice(body.slice(end).search(/[^\n]|$/));
   return {
     ...draft,

@@ -53,6 +53,9 @@ export const ownWords = (body: string): string =>
       .join(' '),
   );
 
+/** What a carry leaves under a quote: a blank line, the line to answer on, and another blank line. */
+export const ANSWER_ROOM = '\n\n\n\n';
+
 /** A quoted line, and what the writer put under it. */
 export interface Question {
   text: string;
@@ -77,5 +80,9 @@ export const questionsIn = (body: string): Question[] =>
     const length = body.slice(start, next).search(/[\r\n]/);
     const end = length < 0 ? next : start + length;
     const text = unquote(body.slice(start, end)).trim();
-    return { text, answer: body.slice(end, next).trim(), start, end, next };
+    // What follows an untouched answer line was there before the quote.
+    const answer = body.startsWith(ANSWER_ROOM, end)
+      ? ''
+      : body.slice(end, next).trim();
+    return { text, answer, start, end, next };
   });

@@ -8,7 +8,6 @@ import { Icon } from '@/components/Icon';
 import { Touch } from '@/components/Touch';
 import { reflectionAt } from '@/helpers/editor/questions';
 import { useDraft } from '@/hooks/useDraft';
-import { KEEPS_FOCUS } from '@/services/focus.service';
 
 export const ReflectionBar = (): ReactElement | null => {
   const { label, hasNext } = useDraft(
@@ -34,7 +33,6 @@ export const ReflectionBar = (): ReactElement | null => {
           {label}
         </AppText>
         <Touch
-          {...KEEPS_FOCUS}
           aria-label="Next question"
           disabled={!hasNext}
           onPress={goToNextQuestion}

@@ -67,7 +67,11 @@ const JournalHeader = memo(function JournalHeader(): ReactElement {
 export const Journal = (): ReactElement => {
   const isWide = useIsWide();
   // The tab answers its tap, and a letter shows in the search box, before the rows are drawn.
-  const hasRows = useDeferredValue(true, false);
+  // At launch there are none to wait for, and the load would keep a deferred draw waiting.
+  const hasRows = useDeferredValue(
+    true,
+    !useJournalStore.getState().entries.length,
+  );
   const found = useDeferredValue(useSearchStore((state) => state.found));
   const listed = useJournalStore(({ entries }) => found?.entries ?? entries);
   const [chosen, choose] = useChosenEntry(found);
