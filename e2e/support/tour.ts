@@ -177,6 +177,10 @@ const watchTheSky = async (page, look) => {
   if (!isWide(page)) await closeSheet(page, 'Friday 15 January 2027');
   await tab(page, 'Year').click();
   await look('year');
+  await page.clock.setSystemTime(new Date('2027-01-22T21:00:00Z'));
+  await page.goto('/');
+  await expect(starting(page, 'Review your intention')).toBeVisible();
+  await look('home-review');
   await tab(page, 'Home').click();
   await button(page, 'All events').click();
   await page.getByRole('switch', { name: 'Full moons' }).click();

@@ -1,22 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { CoverContext, useIsCovered } from '@/hooks/useVisibility';
 
-interface CoveredProps {
-  when: boolean;
-  children: ReactNode;
-}
+import type { InertProps } from './Inert';
+import { Inert } from './Inert';
 
-/** Keeps its content mounted but, when covered, away from screen readers and the keyboard. */
-export const Covered = ({ when, children }: CoveredProps): ReactElement => (
-  // Unflattening a view would move its native children, and a moved input loses its place.
-  <View
-    collapsable={false}
-    aria-hidden={when}
-    className="flex-1"
-    {...{ inert: when }}
-  >
+/** Content with a sheet, another screen or the Lock over it. */
+export const Covered = ({ when, children }: InertProps): ReactElement => (
+  <Inert when={when}>
     <CoverContext value={useIsCovered() || when}>{children}</CoverContext>
-  </View>
+  </Inert>
 );

@@ -1,17 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { ExitingContext } from '@/hooks/usePanelMotion';
 
-import { Covered } from './Covered';
+import type { InertProps } from './Inert';
+import { Inert } from './Inert';
 
-interface ExitingProps {
-  when: boolean;
-  children: ReactNode;
-}
-
-/** Has a closed panel ease out, out of reach of screen readers and the keyboard. */
-export const Exiting = ({ when, children }: ExitingProps): ReactElement => (
-  <ExitingContext value={when}>
-    <Covered when={when}>{children}</Covered>
-  </ExitingContext>
+/** Has a closed panel ease out. It is not `Covered`, which would redraw each of its controls. */
+export const Exiting = ({ when, children }: InertProps): ReactElement => (
+  <Inert when={when}>
+    <ExitingContext value={when}>{children}</ExitingContext>
+  </Inert>
 );
