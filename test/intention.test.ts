@@ -1,10 +1,12 @@
+import { EVENT_QUESTIONS } from '@/content/eventQuestions';
+import { fromEntry } from '@/helpers/inspiration/carriables';
 import { promptById } from '@/helpers/inspiration/quoted';
 
 import { sampleJournal } from '../dev/sample/sampleJournal';
 import { buttons, openApp, press, sees } from './support/app';
 import { disk } from './support/disk';
 import { pageWithCaret, textOf, write } from './support/editor';
-import { anEntry, feeling, PROMPT, TONIGHT } from './support/fixtures';
+import { aDraft, anEntry, feeling, PROMPT, TONIGHT } from './support/fixtures';
 
 const FULL_MOON = '2027-01-22T22:00:00Z';
 const INTENTION = 'This month I mean to ring Dad every Sunday.';
@@ -58,6 +60,48 @@ describe('Home', () => {
     expect(sees(/Finish the table/)).toBe(false);
     await press(/^Your intention/);
     expect(sees('Finish the table.')).toBe(true);
+  });
+
+  test('sets it for tonight, though a draft for an earlier cycle is unfinished', async () => {
+    const earlier = aDraft({
+      entryAt: '2027-01-04T21:00:00+00:00',
+      updatedAt: TONIGHT,
+    });
+    await openApp({ drafts: [earlier] });
+    await press('Set an intention');
+    await answerAndSave('Ring Dad.');
+
+    expect(homeRows()[0]).toBe('Your intention 18 January');
+  });
+
+  test.each([
+    [
+      answering('prompt-intention', 'Ring Dad.\nAnyway, work was long.'),
+      'Ring Dad.',
+    ],
+    [
+      answering('prompt-intention', 'Two things:\nswim\nsleep\n\nBed.'),
+      'Two things: swim sleep',
+    ],
+    [
+      `> New Moon, Thu 7 Jan 2027, 20:24. ${EVENT_QUESTIONS.new_moon[0]}\n\nPatience.`,
+      'Patience.',
+    ],
+  ])('in %j finds %j', async (body, text) => {
+    await openApp({ now: FULL_MOON, entries: [on('2027-01-07', body)] });
+    await press(/^Review your intention/);
+
+    expect(textOf()).toContain(`“${text}”`);
+  });
+
+  test('counts a review that begins by quoting an earlier entry', async () => {
+    await openApp({ now: FULL_MOON, entries: [intended] });
+    await press(/^Review your intention/);
+    await answerAndSave(
+      `> ${fromEntry(intended, 'Dad.').quotes[0]}\n\nTwice so far.`,
+    );
+
+    expect(homeRows()[0]).toBe('Your intention 7 January');
   });
 
   test('offers none once the Moon is full', async () => {

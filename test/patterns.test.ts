@@ -58,6 +58,14 @@ test('a tap opens the nearest entry, with the newest outermost', async () => {
   expect(sees('At 91')).toBe(true);
 });
 
+test('folding keeps the open entry', async () => {
+  await openApp({ url: '/patterns', entries: atAngles(90), width: 1024 });
+  await touch('press', 90, 0.95);
+  await resize(390);
+
+  expect(sees('At 90')).toBe(true);
+});
+
 test('a tap where dots overlap lists the entries behind the point', async () => {
   await openApp({
     url: '/patterns',

@@ -20,6 +20,8 @@ test.each([
   ['London ON', 'London, Ontario, Canada'],
   ['Austin TX', 'Austin, Texas, United States'],
   ['Saint Louis MO', 'St. Louis, Missouri, United States'],
+  ['Ft Worth', 'Fort Worth, Texas, United States'],
+  ['Helena MT', 'Helena, Montana, United States'],
   ['Kos', 'Kos, South Aegean, Greece'],
   ['York', 'York, England, United Kingdom'],
   ['New York', 'New York City, New York, United States'],

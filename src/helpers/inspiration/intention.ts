@@ -3,7 +3,8 @@ import type { Cycle } from '@/helpers/journal/cycles';
 import { cycleOn, isWithin } from '@/helpers/journal/cycles';
 import { entriesDated } from '@/helpers/journal/order';
 import { centreAngleOf } from '@/helpers/sky/moon';
-import { onOneLine, questionsIn } from '@/helpers/text/quotes';
+import type { Question } from '@/helpers/text/quotes';
+import { linesOf, onOneLine, questionsIn } from '@/helpers/text/quotes';
 import { formatDay } from '@/helpers/time/format';
 import { addDays, dayOf } from '@/helpers/time/wallTime';
 import type { Entry, Moment } from '@/types/entry';
@@ -27,6 +28,12 @@ const writtenFor = (entries: readonly Entry[], cycle: Cycle): Entry[] =>
     (entry) => isWithin(cycle, dayInMind(entry)),
   );
 
+/** One line, unless it opens a list. */
+const firstParagraph = (answer: string): string => {
+  const [line] = linesOf(answer);
+  return onOneLine(/[:：]\s*$/.test(line) ? answer.split(/\n\s*\n/)[0] : line);
+};
+
 /** The latest answer to the best intention question that these entries answer. */
 export const intentionIn = (entries: readonly Entry[]): Intention | null => {
   for (const steps of INTENTION_QUESTIONS) {
@@ -38,8 +45,7 @@ export const intentionIn = (entries: readonly Entry[]): Intention | null => {
           answer && quoted && steps[quoted.prompt.id]?.includes(quoted.step)
         );
       });
-      if (found)
-        return { entry, text: onOneLine(found.answer.split(/\n\s*\n/)[0]) };
+      if (found) return { entry, text: firstParagraph(found.answer) };
     }
   }
   return null;
@@ -54,6 +60,14 @@ export const intentionOf = (
 export const intentionLeadIn = ({ entry }: Intention): string =>
   `My intention on ${formatDay(entry.entryAt, 'D MMMM YYYY')}:`;
 
+/** Whether the first of these has an answer, perhaps after quotes from Past. */
+const isWrittenUnder = (questions: readonly Question[]): boolean => {
+  const next = questions.find(
+    ({ text, answer }) => answer || promptQuoted(text),
+  );
+  return next !== undefined && !promptQuoted(next.text);
+};
+
 const isReviewed = (
   entries: readonly Entry[],
   intention: Intention,
@@ -63,10 +77,10 @@ const isReviewed = (
     ({ body }) =>
       body.includes(REVIEW_QUESTION) &&
       questionsIn(body).some(
-        ({ text, answer }) =>
-          answer &&
+        ({ text }, at, all) =>
           text.endsWith(REVIEW_QUESTION) &&
-          text.startsWith(intentionLeadIn(intention)),
+          text.startsWith(intentionLeadIn(intention)) &&
+          isWrittenUnder(all.slice(at)),
       ),
   );
 

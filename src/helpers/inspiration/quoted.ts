@@ -1,4 +1,6 @@
+import { EVENT_QUESTIONS } from '@/content/eventQuestions';
 import { FORMER_WORDINGS } from '@/content/formerWordings';
+import { NEW_MOON_QUESTION_ID } from '@/content/intentions';
 import { LIBRARY } from '@/content/library';
 import { memoize } from '@/helpers/memoize';
 import { questionsIn } from '@/helpers/text/quotes';
@@ -28,9 +30,24 @@ for (const [id, text, step = 0] of FORMER_WORDINGS) {
   if (prompt) BY_TEXT.set(text, { prompt, step });
 }
 
+/** An event's quote has its name and date before the question. */
+const NEW_MOON_QUESTION: QuotedPrompt = {
+  prompt: {
+    id: NEW_MOON_QUESTION_ID,
+    kind: 'phase_prompt',
+    phaseName: 'New',
+    sign: null,
+    text: EVENT_QUESTIONS.new_moon[0],
+  },
+  step: 0,
+};
+BY_ID.set(NEW_MOON_QUESTION_ID, NEW_MOON_QUESTION.prompt);
+
 /** The prompt or reflection step that a quoted line came from, in any released wording. */
 export const promptQuoted = (text: string): QuotedPrompt | undefined =>
-  BY_TEXT.get(text);
+  text.endsWith(NEW_MOON_QUESTION.prompt.text)
+    ? NEW_MOON_QUESTION
+    : BY_TEXT.get(text);
 
 interface PromptsUsed {
   /** The ids of those with the writer's own text under them. */

@@ -17,11 +17,18 @@ export type Area = Pick<City, 'area' | 'areaKey' | 'tz'>;
 const MOST_SHOWN = 20;
 const RADIX = 36;
 
+const SPELT_OUT: Record<string, string> = {
+  st: 'saint',
+  ft: 'fort',
+  mt: 'mount',
+};
+
 /** Folded, with a space before each word, so that a search finds the starts of words. */
 const keyOf = (text: string): string =>
   ` ${fold(text)
     .replace(/'|\b(\w)\./g, '$1')
-    .replace(/[-.,()/\s]+/g, ' ')}`;
+    .replace(/[-.,()/\s]+/g, ' ')
+    .replace(/(?<=^|\| )[sfm]t(?= \w)/g, (short) => SPELT_OUT[short])}`;
 
 export const areaFrom = (row: string): Area => {
   const [area, tz, abbreviations] = row.split('|');

@@ -22,6 +22,8 @@ test.each([
   ['"満月"', '今夜は[満月]がきれい'],
   ['"zoom"', '今日[Zoom]で'],
   ['zoom', 'On [Ｚｏｏｍ] and [zoom]ing'],
+  ['1/2', 'Add [½] a cup'],
+  ['3x4', 'A [3×4] bed'],
   ['wait...', 'But [wait…]'],
   ['wait…', 'But [wait...]'],
   ['self-care', '[self–care], [self‑care], [self—care]'],

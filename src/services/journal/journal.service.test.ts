@@ -222,3 +222,22 @@ test('a page of emoji is closed before it outgrows what Android can read', async
   expect(Math.max(...sizes)).toBeLessThan(2_000_000);
   expect(disk.entries()).toHaveLength(25);
 });
+
+test('an edit that outgrows its row moves to another page', async () => {
+  const body = '🌕'.repeat(20_000);
+  disk.fill(
+    storedJournal({
+      entries: [
+        entry('short'),
+        ...entries(24).map((each) => ({ ...each, body })),
+      ],
+    }),
+  );
+  await readJournal();
+  await writeEntry(entry('short', body));
+
+  expect(disk.read('earthshine:page:').map(({ length }) => length)).toEqual([
+    24, 1,
+  ]);
+  expect((await stored()).every((each) => each.body === body)).toBe(true);
+});

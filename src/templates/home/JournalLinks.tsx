@@ -11,6 +11,7 @@ import { reviewId } from '@/helpers/inspiration/carriables';
 import { intentionStatus } from '@/helpers/inspiration/intention';
 import { lookBackFrom } from '@/helpers/journal/lookBack';
 import { formatDayFrom } from '@/helpers/time/format';
+import { dayOf } from '@/helpers/time/wallTime';
 import { useJournalStore } from '@/stores/journal.store';
 import type { Entry, Moment } from '@/types/entry';
 
@@ -59,6 +60,9 @@ export const JournalLinks = ({
   const canSet = isLoaded && isWaxing && !intention;
   const dateOf = ({ entryAt }: Entry): string =>
     formatDayFrom(entryAt, moment.entryAt);
+  // An intention belongs by its entry's date, so it never joins another day's draft.
+  const writeAbout = (carry: string): void =>
+    openEditor({ carry, day: dayOf(moment.entryAt) });
   if (!canSet && !intention && !lookBack) return null;
 
   return (
@@ -67,7 +71,7 @@ export const JournalLinks = ({
         <JournalLink
           icon="sprout-outline"
           label="Set an intention"
-          onPress={() => openEditor({ carry: INTENTION_PROMPT_ID })}
+          onPress={() => writeAbout(INTENTION_PROMPT_ID)}
         />
       )}
       {intention && (
@@ -77,7 +81,7 @@ export const JournalLinks = ({
           date={dateOf(intention.entry)}
           onPress={() =>
             isReviewDue
-              ? openEditor({ carry: reviewId(intention) })
+              ? writeAbout(reviewId(intention))
               : openEntry(intention.entry.id)
           }
         />

@@ -11,6 +11,7 @@ import { PaneHint } from '@/components/PaneHint';
 import { Panes } from '@/components/Panes';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Segments } from '@/components/Segments';
+import { Sheet } from '@/components/Sheet';
 import type { WheelFilter } from '@/helpers/insights/wheel';
 import { entriesOnWheel } from '@/helpers/insights/wheel';
 import { phoneDay } from '@/helpers/time/wallTime';
@@ -88,6 +89,10 @@ export const Patterns = (): ReactElement => {
     );
   };
 
+  const entryView = selected && (
+    <EntryView entry={selected} ids={ids} onOpen={select} />
+  );
+
   return (
     <Panes
       hasChart
@@ -99,9 +104,7 @@ export const Patterns = (): ReactElement => {
         }
       }
       second={
-        selected ? (
-          <EntryView entry={selected} ids={ids} onOpen={select} />
-        ) : (
+        entryView ?? (
           <PaneHint text="Choose a dot, a Moon or a card, and its entries open here." />
         )
       }
@@ -114,6 +117,11 @@ export const Patterns = (): ReactElement => {
         <JournalNotice />
         {content()}
       </Column>
+      {!isWide && !pick && entryView && (
+        <Sheet tall hideTitle title="Entry" onClose={() => select(null)}>
+          {entryView}
+        </Sheet>
+      )}
     </Panes>
   );
 };
