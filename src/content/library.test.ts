@@ -1,4 +1,4 @@
-import { promptQuoted } from '@/helpers/inspiration/quoted';
+import { promptById, promptQuoted } from '@/helpers/inspiration/quoted';
 import { THEMES } from '@/types/inspiration';
 import { PHASE_NAMES, ZODIAC_SIGNS } from '@/types/sky';
 
@@ -49,7 +49,7 @@ test.each(Object.entries(EVENT_QUESTIONS))(
 
 test('every intention question is one of the New Moon’s', () => {
   for (const [id, steps] of INTENTION_QUESTIONS.flatMap(Object.entries)) {
-    const prompt = LIBRARY.find((each) => each.id === id);
+    const prompt = promptById(id);
     expect(prompt.phaseName).toBe('New');
     expect(Math.max(...steps)).toBeLessThan(prompt.steps?.length ?? 1);
   }
