@@ -57,9 +57,11 @@ const foldUnicode = (text: string): string =>
 
 /** Text as a search compares it, without the differences that keyboards and autocorrect make. */
 export const fold = (text: string): string => {
-  const folded = /[\u0080-\uffff]/.test(text)
+  const lowered = /[\u0080-\uffff]/.test(text)
     ? foldUnicode(text)
     : text.toLowerCase();
+  // Also typed for an apostrophe.
+  const folded = lowered.replaceAll('`', "'");
   // Autocorrect makes one dash of two hyphens.
   return folded.includes('--') ? folded.replace(/--+/g, '-') : folded;
 };

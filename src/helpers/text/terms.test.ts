@@ -26,6 +26,8 @@ test.each([
   ['3x4', 'A [3×4] bed'],
   ['wait...', 'But [wait…]'],
   ['wait…', 'But [wait...]'],
+  ["won't", '[won`t], [won｀t]'],
+  ['won`t', "[won't], [won’t]"],
   ['self-care', '[self–care], [self‑care], [self—care]'],
   ['so—then', '[so--then]'],
   ["it's", '[it´s] and [it’s]'],
