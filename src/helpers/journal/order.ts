@@ -47,7 +47,7 @@ export const firstBefore = (
   firstIndex(entries.length, (index) => instantOf(entries[index]) < instant);
 
 /** Those whose instant is in [from, to). */
-export const entriesBetween = (
+const entriesBetween = (
   entries: readonly Entry[],
   from: number,
   to: number,
