@@ -24,7 +24,8 @@ const anyEdit = fc.oneof(
 test('a search that builds on the last finds what a new one would', () =>
   fc.assert(
     fc.asyncProperty(
-      fc.array(anyEntry, { minLength: 20 }),
+      // More than one batch.
+      fc.array(anyEntry, { minLength: 70 }),
       fc.array(anyEdit),
       fc.subarray(['calm']),
       async (entries, edits, emotions) => {

@@ -3,7 +3,7 @@ import { startScan } from '@/helpers/journal/scan';
 import { hasFilters, remainderOf } from '@/helpers/journal/search';
 import { parseQuery } from '@/helpers/text/terms';
 import { phoneDay } from '@/helpers/time/wallTime';
-import { inSlices } from '@/services/scheduler.service';
+import { inBatches } from '@/services/scheduler.service';
 import { useJournalStore } from '@/stores/journal.store';
 import { useSearchStore } from '@/stores/search.store';
 import type { Filters } from '@/types/search';
@@ -12,6 +12,8 @@ import { NO_FILTERS } from '@/types/search';
 const { getState, setState } = useSearchStore;
 
 const MAX_QUERY = 200;
+/** Without a JIT, a call for each entry costs nearly as much as searching it. */
+const BATCH_SIZE = 32;
 
 let latestRun = 0;
 
@@ -36,7 +38,7 @@ export const runSearch = async (isNewQuestion = false): Promise<void> => {
   const list = remainder ? found.entries : among;
   const { entries, visit } = startScan(list, remainder || search);
   let shown = isNewQuestion ? 0 : Infinity;
-  const isComplete = await inSlices(list, visit, {
+  const isComplete = await inBatches(list.length, BATCH_SIZE, visit, {
     isWanted: () => run === latestRun,
     onProgress: () => {
       if (entries.length <= shown * 4) return;

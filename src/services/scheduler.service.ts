@@ -17,24 +17,40 @@ interface SliceOptions {
   isWanted?: () => boolean;
 }
 
-/** Visits each item, yielding after each slice of work. Says whether it reached the end. */
-export const inSlices = async <Item>(
-  items: readonly Item[],
-  visit: (item: Item, index: number) => void,
+/** Works through so many steps, a batch at a time, yielding after each slice. Says whether it reached the end. */
+export const inBatches = async (
+  steps: number,
+  batchSize: number,
+  visit: (first: number, end: number) => void,
   { onProgress, isWanted }: SliceOptions = {},
 ): Promise<boolean> => {
   let sliceEnd = performance.now() + SLICE_MS;
-  for (let at = 0; at < items.length; at += 1) {
-    if (at % STEPS_PER_CLOCK_READ === 0 && performance.now() > sliceEnd) {
-      onProgress?.(at / items.length);
+  for (let at = 0; at < steps; at += batchSize) {
+    if (performance.now() > sliceEnd) {
+      onProgress?.(at / steps);
       await yieldToUi();
       if (isWanted?.() === false) return false;
       sliceEnd = performance.now() + SLICE_MS;
     }
-    visit(items[at], at);
+    visit(at, Math.min(at + batchSize, steps));
   }
   return true;
 };
+
+/** The same, with a call for each item. */
+export const inSlices = <Item>(
+  items: readonly Item[],
+  visit: (item: Item, index: number) => void,
+  options?: SliceOptions,
+): Promise<boolean> =>
+  inBatches(
+    items.length,
+    STEPS_PER_CLOCK_READ,
+    (first, end) => {
+      for (let at = first; at < end; at += 1) visit(items[at], at);
+    },
+    options,
+  );
 
 /** Rejects if the answer has not come in time. */
 export const withTimeout = <Answer>(

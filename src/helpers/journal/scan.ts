@@ -1,3 +1,4 @@
+import { memoize } from '@/helpers/memoize';
 import type { Entry } from '@/types/entry';
 import type { Search } from '@/types/search';
 
@@ -6,17 +7,26 @@ import { hasFilters, matches, searchableText } from './search';
 interface Scan {
   /** The matches so far. */
   entries: Entry[];
-  visit: (entry: Entry, index: number) => void;
+  /** Searches the list from one index up to another. */
+  visit: (first: number, end: number) => void;
 }
 
-/** For a scan's results, where one of its words first occurs in each. */
-const sightings = new WeakMap<
-  readonly Entry[],
-  { word: string; starts: number[] }
->();
+/** What is known of a list's entries, by their index in it. */
+interface Sightings {
+  /** Their searchable texts, where a scan has needed them. */
+  texts: string[];
+  word: string;
+  /** Where that word first occurs. */
+  starts: number[];
+}
+
+const sightingsIn = memoize<readonly Entry[], Sightings>(
+  () => ({ texts: [], word: '', starts: [] }),
+  new WeakMap(),
+);
 
 /**
- * Searches a list, an entry at a time. Among an earlier scan's results, a word
+ * Searches a list, a batch at a time. Among an earlier scan's results, a word
  * that has grown is looked for only from where its beginning was found.
  */
 export const startScan = (
@@ -26,21 +36,23 @@ export const startScan = (
   const word = terms.at(0)?.word ?? '';
   const rest = { terms: terms.slice(terms.at(0)?.phrase ? 0 : 1), filters };
   const hasRest = rest.terms.length > 0 || hasFilters(filters);
-  const last = sightings.get(list);
-  const from = last && word.startsWith(last.word) ? last.starts : null;
+  const last = sightingsIn(list);
+  const from = last.word && word.startsWith(last.word) ? last.starts : null;
 
   const entries: Entry[] = [];
-  const starts: number[] = [];
-  sightings.set(entries, { word, starts });
+  const { texts, starts } = Object.assign(sightingsIn(entries), { word });
   return {
     entries,
-    visit: (entry, index) => {
-      const start = word
-        ? searchableText(entry).indexOf(word, from ? from[index] : 0)
-        : 0;
-      if (start < 0 || (hasRest && !matches(entry, rest))) return;
-      entries.push(entry);
-      starts.push(start);
+    visit: (first, end) => {
+      for (let at = first; at < end; at += 1) {
+        // Filters alone need no text, which may not be folded yet.
+        const text = word && (last.texts[at] ||= searchableText(list[at]));
+        const start = text.indexOf(word, from ? from[at] : 0);
+        if (start < 0 || (hasRest && !matches(list[at], rest))) continue;
+        entries.push(list[at]);
+        texts.push(text);
+        starts.push(start);
+      }
     },
   };
 };
