@@ -8,8 +8,13 @@ import { colors } from '@/theme/colors';
 import type { IconName } from './Icon';
 import { Icon } from './Icon';
 
-// iOS colours its caret by `selectionColor`, which Android would paint solid behind the text.
-const IOS_CARET = Platform.select({ ios: colors.link });
+export const FIELD_COLORS: TextInputProps = {
+  placeholderTextColor: colors.muted,
+  cursorColor: colors.link,
+  // iOS colours its caret by this, which Android would paint solid behind the text.
+  selectionColor: Platform.select({ ios: colors.link }),
+  keyboardAppearance: 'dark',
+};
 
 interface TextFieldProps extends TextInputProps {
   /** The field's name, and its placeholder unless one is given. */
@@ -26,10 +31,7 @@ export const TextField = ({
     <TextInput
       aria-label={label}
       placeholder={label}
-      placeholderTextColor={colors.muted}
-      cursorColor={colors.link}
-      selectionColor={IOS_CARET}
-      keyboardAppearance="dark"
+      {...FIELD_COLORS}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}

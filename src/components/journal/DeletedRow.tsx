@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Moon } from '@/components/moon/Moon';
-import { emotionLabel } from '@/helpers/journal/emotions';
-import { momentAt } from '@/helpers/journal/entries';
+import { draftLabel } from '@/helpers/journal/drafts';
+import { emotionsText, momentAt } from '@/helpers/journal/entries';
 import { excerptOf } from '@/helpers/journal/excerpt';
 import { DAYS_KEPT_DELETED } from '@/helpers/journal/rules';
 import { countOf } from '@/helpers/text/words';
@@ -26,14 +26,13 @@ export const DeletedRow = ({
   onRecover,
   onDelete,
 }: DeletedRowProps): ReactElement => {
-  const { title, body, entryAt, emotions, wasSaved, isEdit, expiresAt } = item;
-  const draftKind = isEdit ? 'Draft of an edit' : 'Draft';
+  const { title, body, entryAt, wasSaved, expiresAt } = item;
   const date = formatDay(entryAt, 'D MMM YYYY');
   const daysLeft = Math.min(
     DAYS_KEPT_DELETED,
     Math.ceil((expiresAt - now) / DAY),
   );
-  const excerpt = excerptOf(body, []) || emotions.map(emotionLabel).join(', ');
+  const excerpt = excerptOf(body, []) || emotionsText(item);
 
   return (
     <View
@@ -55,7 +54,7 @@ export const DeletedRow = ({
             </AppText>
           ) : null}
           <AppText variant="caption" tone="muted" className="pt-1">
-            {`${wasSaved ? 'Entry' : draftKind} · ${date} · ${countOf(daysLeft, 'day')} left`}
+            {`${wasSaved ? 'Entry' : draftLabel(item)} · ${date} · ${countOf(daysLeft, 'day')} left`}
           </AppText>
         </View>
       </View>

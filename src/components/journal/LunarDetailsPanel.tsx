@@ -6,9 +6,8 @@ import { AppText } from '@/components/AppText';
 import { Moon } from '@/components/moon/Moon';
 import { eventsOn, lunarLines } from '@/helpers/journal/skyDetails';
 import { phaseLabel } from '@/helpers/sky/moon';
+import { useIsNarrow } from '@/hooks/useLayout';
 import type { Moment } from '@/types/entry';
-
-const ROOMY_FROM = 360;
 
 interface LunarDetailsPanelProps {
   moment: Moment;
@@ -17,8 +16,8 @@ interface LunarDetailsPanelProps {
 export const LunarDetailsPanel = memo(function LunarDetailsPanel({
   moment,
 }: LunarDetailsPanelProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width < ROOMY_FROM;
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const variant = isNarrow ? 'caption' : 'small';
   return (
     <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">

@@ -75,7 +75,6 @@ export const waitingQuestion = (
 ): Question | undefined =>
   questionsIn(body).find((_, at, all) =>
     quotes.every(
-      (quote, step) =>
-        all[at + step]?.text === quote && !answerEnd(body, all[at + step]),
+      (quote, step) => all[at + step]?.text === quote && !all[at + step].answer,
     ),
   );

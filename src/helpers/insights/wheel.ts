@@ -2,6 +2,7 @@ import { DEGREE } from '@/helpers/degree';
 import { lastDays } from '@/helpers/journal/dateRanges';
 import { primaryEmotionOf } from '@/helpers/journal/entries';
 import { entriesDated } from '@/helpers/journal/order';
+import { phaseGap } from '@/helpers/sky/moon';
 import type { Emotion, Entry } from '@/types/entry';
 
 /** Radii from the Wheel's centre, in units so fine that whole ones place a dot well. */
@@ -100,7 +101,5 @@ export const entriesAtPoint = (
     : [];
 };
 
-export const isNearAngle = ({ phaseAngle }: Entry, angle: number): boolean => {
-  const gap = Math.abs(phaseAngle - angle);
-  return Math.min(gap, 360 - gap) <= NEARBY_DEGREES;
-};
+export const isNearAngle = ({ phaseAngle }: Entry, angle: number): boolean =>
+  phaseGap(phaseAngle, angle) <= NEARBY_DEGREES;

@@ -1,7 +1,13 @@
 import { majorPhasesBetween } from '@/helpers/sky/moon';
 import { countEntries } from '@/helpers/text/words';
 import { formatDay } from '@/helpers/time/format';
-import { addDays, DAY, dayOf, phoneDay } from '@/helpers/time/wallTime';
+import {
+  addDays,
+  DAY,
+  dayOf,
+  daysBetween,
+  phoneDay,
+} from '@/helpers/time/wallTime';
 import type { Emotion, Entry } from '@/types/entry';
 
 /** From the date of a New Moon to the day before the next one's. */
@@ -33,7 +39,7 @@ export const isWithin = ({ from, to }: Cycle, wallTime: string): boolean => {
 
 /** 1 on the date of the New Moon. */
 export const dayOfCycle = (wallTime: string): number =>
-  (Date.parse(dayOf(wallTime)) - Date.parse(cycleOn(wallTime).from)) / DAY + 1;
+  daysBetween(cycleOn(wallTime).from, wallTime) + 1;
 
 /** `7 Jan – 5 Feb 2027`, `9 Dec 2026 – 6 Jan 2027` */
 export const cycleLabel = ({ from, to }: Cycle): string => {

@@ -105,3 +105,6 @@ export const recentDrafts = (drafts: readonly Draft[], now: number): Draft[] =>
     ({ isEdit, updatedAt }) =>
       !isEdit && Math.abs(now - Date.parse(updatedAt)) <= RESUME_WITHIN,
   );
+
+export const draftLabel = ({ isEdit }: Pick<Draft, 'isEdit'>): string =>
+  isEdit ? 'Draft of an edit' : 'Draft';

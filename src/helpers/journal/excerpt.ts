@@ -2,7 +2,7 @@ import { firstIndex } from '@/helpers/firstIndex';
 import { promptsIn } from '@/helpers/inspiration/quoted';
 import { cleanCut, shorten } from '@/helpers/text/cut';
 import { fold } from '@/helpers/text/fold';
-import { onOneLine, ownWords, quotedLines } from '@/helpers/text/quotes';
+import { onOneLine, ownWords, questionsIn } from '@/helpers/text/quotes';
 import { findTerm } from '@/helpers/text/terms';
 import type { Entry } from '@/types/entry';
 import type { Term } from '@/types/search';
@@ -46,7 +46,11 @@ export const excerptOf = (
   reflections: readonly string[] = [],
 ): string => {
   const own = ownWords(body);
-  const quoted = onOneLine(quotedLines(body).join(' '));
+  const quoted = onOneLine(
+    questionsIn(body)
+      .map(({ text }) => text)
+      .join(' '),
+  );
   return shorten(
     fromFirstMatch(own, terms) ??
       fromFirstMatch(reflections.join(', '), terms) ??

@@ -1,4 +1,5 @@
 import { promptsIn } from '@/helpers/inspiration/quoted';
+import { phaseGap } from '@/helpers/sky/moon';
 import { addDays, dayOf } from '@/helpers/time/wallTime';
 import type { Entry, Moment } from '@/types/entry';
 
@@ -11,7 +12,7 @@ const nearestInPhase = (
   moment: Moment,
 ): Entry | undefined => {
   const gaps = entries.map(({ phaseAngle }) =>
-    Math.abs(((phaseAngle - moment.phaseAngle + 540) % 360) - 180),
+    phaseGap(phaseAngle, moment.phaseAngle),
   );
   return entries[gaps.indexOf(gaps.reduce((a, b) => Math.min(a, b), Infinity))];
 };

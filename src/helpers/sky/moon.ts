@@ -19,6 +19,12 @@ export const phaseNameOf = (phaseAngle: number): PhaseName =>
 export const centreAngleOf = (phaseName: PhaseName): number =>
   PHASE_NAMES.indexOf(phaseName) * PHASE_WIDTH;
 
+/** Degrees between two phase angles, the short way round. */
+export const phaseGap = (a: number, b: number): number => {
+  const gap = Math.abs(a - b);
+  return Math.min(gap, 360 - gap);
+};
+
 /** The name that screens show. */
 export const phaseLabel = (phaseName: PhaseName): string =>
   phaseName === 'New' || phaseName === 'Full' ? `${phaseName} Moon` : phaseName;

@@ -35,13 +35,6 @@ export const passagesOf = (body: string): Passage[] => {
 export const paragraphsOf = (body: string): Passage[] =>
   linesOf(body).flatMap(passagesOf);
 
-export const quotedLines = (body: string): string[] =>
-  body.includes(MARK)
-    ? linesOf(body)
-        .filter(isQuoteLine)
-        .map((line) => unquote(line).trim())
-    : [];
-
 export const onOneLine = (text: string): string =>
   text.replace(/\s+/g, ' ').trim();
 

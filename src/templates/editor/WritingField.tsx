@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { memo } from 'react';
 import type { TextInputProps } from 'react-native';
-import { Platform, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 
 import { moveToBody } from '@/actions/editor/caret.actions';
 import { LengthCounter } from '@/components/editor/LengthCounter';
+import { FIELD_COLORS } from '@/components/TextField';
 import type { TextField } from '@/helpers/journal/rules';
 import { useCaret } from '@/hooks/useCaret';
 import { useDraft } from '@/hooks/useDraft';
-import { colors } from '@/theme/colors';
 
 const FIELDS: Record<TextField, TextInputProps> = {
   title: {
@@ -48,13 +48,10 @@ export const WritingField = memo(function WritingField({
   return (
     <>
       <TextInput
+        {...FIELD_COLORS}
         {...FIELDS[field]}
         {...input}
         autoComplete="off"
-        placeholderTextColor={colors.muted}
-        cursorColor={colors.link}
-        selectionColor={Platform.select({ ios: colors.link })}
-        keyboardAppearance="dark"
         disableFullscreenUI
       />
       <LengthCounter field={field} text={text} />

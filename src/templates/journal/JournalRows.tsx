@@ -8,7 +8,7 @@ import { CycleHeading } from '@/components/journal/CycleHeading';
 import { EntryRow } from '@/components/journal/EntryRow';
 import { RowList } from '@/components/RowList';
 import { cycleOn, isWithin } from '@/helpers/journal/cycles';
-import { lastTouchedFirst } from '@/helpers/journal/drafts';
+import { draftLabel, lastTouchedFirst } from '@/helpers/journal/drafts';
 import { stampWithMoon } from '@/helpers/journal/entries';
 import { searchKey } from '@/helpers/journal/search';
 import { useDraftsStore } from '@/stores/drafts.store';
@@ -27,7 +27,7 @@ const DraftRow = memo(function DraftRow({
   const isUnstored = useDraftsStore(({ unwritten }) =>
     unwritten.includes(draft.id),
   );
-  const kind = draft.isEdit ? 'Draft of an edit' : 'Draft';
+  const kind = draftLabel(draft);
   return (
     <EntryRow
       entry={stampWithMoon(draft)}
